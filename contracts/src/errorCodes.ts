@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+/** Every error code with its HTTP status. The app translates the code in `locales/<language>/errors.ts`. */
+export const ERROR_STATUSES = {
+  invalid_input: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  not_found: 404,
+  payload_too_large: 413,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+
+  code_incorrect: 400,
+  code_expired: 400,
+  phone_country_unsupported: 400,
+  sms_unavailable: 503,
+
+  merchant_closed: 409,
+  service_disabled: 409,
+  currency_unsupported: 409,
+
+  review_cooldown: 409,
+  review_own_merchant: 409,
+  revision_stale: 409,
+
+  sold_out: 409,
+  purchase_limit_exceeded: 409,
+  deal_not_on_sale: 409,
+  deal_validity_invalid: 400,
+  stock_delta_invalid: 409,
+
+  price_changed: 409,
+  idempotency_key_reused: 409,
+  unpaid_order_limit_exceeded: 409,
+  order_not_payable: 409,
+  payment_method_unavailable: 409,
+  payment_provider_unavailable: 503,
+
+  voucher_not_found: 404,
+  voucher_used: 409,
+  voucher_expired: 409,
+  voucher_refunded: 409,
+  voucher_not_yet_valid: 409,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export function isErrorCode(value: unknown): value is ErrorCode {
+  return typeof value === 'string' && Object.hasOwn(ERROR_STATUSES, value);
+}
+
+export const errorResponseSchema = z.object({
+  error: z.object({ code: z.string(), message: z.string(), details: z.record(z.string(), z.unknown()) }),
+});

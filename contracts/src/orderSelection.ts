@@ -1,0 +1,9 @@
+import { z } from 'zod';
+import { dealSelectionSchema } from './deals';
+
+/** What the buyer chose. Each order type contributes one member. */
+export const orderSelectionSchema = z.discriminatedUnion('type', [dealSelectionSchema]);
+export type OrderSelection = z.output<typeof orderSelectionSchema>;
+
+export type OrderType = OrderSelection['type'];
+export const orderTypeSchema = z.literal(orderSelectionSchema.options.map((option) => option.shape.type.value));
