@@ -1,0 +1,34 @@
+import { type Endpoint, idSchema } from '@tandian/contracts';
+import type { Request } from 'express';
+import { ApiError } from './infrastructure/apiError';
+import type { Actor, ServerContext } from './infrastructure/context';
+import { parseInput } from './infrastructure/http/parseInput';
+import { authenticateUser } from './modules/accounts/sessionService';
+import { selectStaffRole } from './modules/merchants/staffQueries';
+
+export async function authorizeRequest(
+  context: ServerContext,
+  request: Request,
+  { access }: Endpoint,
+): Promise<Actor | null> {
+  const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
+  if (token === undefined) {
+    if (access === 'public') {
+      return null;
+    }
+    throw new ApiError('unauthenticated', 'the Authorization header must hold a Bearer token');
+  }
+
+  const actor = await authenticateUser(context, token);
+  if (access === 'admin' && !actor.isAdmin) {
+    throw new ApiError('forbidden', 'this endpoint requires the admin role');
+  }
+  if (access === 'staff' || access === 'owner') {
+    const merchantId = parseInput(idSchema, request.params.merchantId, 'params.merchantId');
+    const role = await selectStaffRole(context.pool, merchantId, actor.id);
+    if (role !== 'owner' && role !== access) {
+      throw new ApiError('forbidden', `this endpoint requires the ${access} role at merchantId ${merchantId}`);
+    }
+  }
+  return actor;
+}

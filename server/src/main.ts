@@ -1,0 +1,40 @@
+import { once } from 'node:events';
+import { createServer } from './createServer';
+import { createFileMediaStorage, mediaSettingsSchema } from './gateways/mediaStorage/fileMediaStorage';
+import { createHttpSmsGateway, smsSettingsSchema } from './gateways/sms/httpSmsGateway';
+import { systemClock } from './infrastructure/clock';
+import { parseSettings, serverSettingsSchema, toServerConfig } from './infrastructure/config';
+import { connectDatabase } from './infrastructure/database';
+import { createLogger } from './infrastructure/logger';
+import { exitWithError } from './infrastructure/process';
+import { migrateDatabase } from './migrateDatabase';
+
+const settingsSchema = serverSettingsSchema.extend({ ...smsSettingsSchema.shape, ...mediaSettingsSchema.shape });
+
+async function main(): Promise<void> {
+  const settings = parseSettings(settingsSchema, process.env);
+  const logger = createLogger(settings.LOG_LEVEL);
+  const pool = await connectDatabase(settings.DATABASE_URL, logger);
+  await migrateDatabase(pool, logger);
+
+  const server = createServer({
+    pool,
+    logger,
+    clock: systemClock,
+    config: toServerConfig(settings),
+    gateways: {
+      sms: createHttpSmsGateway(settings),
+      payments: {},
+      mediaStorage: createFileMediaStorage(settings.MEDIA_DIRECTORY),
+    },
+  });
+  await server.jobRunner.start();
+  await once(server.httpServer.listen(settings.PORT, settings.HOST), 'listening');
+  logger.info({ address: server.httpServer.address() }, 'listening');
+
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await server.close();
+  await pool.end();
+}
+
+main().catch(exitWithError);

@@ -1,0 +1,98 @@
+import type { OrderAmounts, OrderStatus, Page, PageQuery, PayMethod } from '@tandian/contracts';
+import sql, { empty } from 'sql-template-tag';
+import {
+  type Database,
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  toJsonb,
+} from '../../infrastructure/database';
+import { queryPage } from '../../infrastructure/pagination';
+import { buildMerchantReference } from '../merchants/queries';
+import type { OrderDraft, OrderRow } from './orderTypeHandler';
+
+const ORDER_COLUMNS = sql`orders.*, ${buildMerchantReference(sql`orders.merchant_id`)} AS merchant`;
+
+type NewOrder = OrderDraft &
+  OrderAmounts &
+  Pick<OrderRow, 'userId' | 'type' | 'requestHash'> & { idempotencyKey: string; expiresAt: Date };
+
+export function insertOrder(database: Database, order: NewOrder, now: Date): Promise<OrderRow> {
+  return queryRow(
+    database,
+    sql`
+    INSERT INTO orders (user_id, merchant_id, type, title, items, details, unit_prices, currency, subtotal,
+      delivery_fee, discount, total, idempotency_key, request_hash, created_at, expires_at)
+    VALUES (${order.userId}, ${order.merchantId}, ${order.type}, ${order.title}, ${toJsonb(order.items)},
+      ${toJsonb(order.details)}, ${order.unitPrices}, ${order.currency}, ${order.subtotal}, ${order.deliveryFee},
+      ${order.discount}, ${order.total}, ${order.idempotencyKey}, ${order.requestHash}, ${now}, ${order.expiresAt})
+    RETURNING ${ORDER_COLUMNS}`,
+  );
+}
+
+export function selectOrder(database: Database, orderId: string): Promise<OrderRow | undefined> {
+  return queryOptionalRow(database, sql`SELECT ${ORDER_COLUMNS} FROM orders WHERE id = ${orderId}`);
+}
+
+/** Every change to an order, its attempts, units or vouchers takes this lock first. */
+export function lockOrder(database: Database, orderId: string): Promise<OrderRow> {
+  return queryRow(database, sql`SELECT ${ORDER_COLUMNS} FROM orders WHERE id = ${orderId} FOR NO KEY UPDATE`);
+}
+
+export function selectUserOrders(
+  database: Database,
+  userId: string,
+  query: PageQuery & { status?: OrderStatus },
+): Promise<Page<OrderRow>> {
+  const statusCondition = query.status ? sql`AND status = ${query.status}` : empty;
+  return queryPage(
+    database,
+    sql`SELECT ${ORDER_COLUMNS} FROM orders WHERE user_id = ${userId} ${statusCondition}`,
+    query,
+  );
+}
+
+/** The order that already has `idempotencyKey`, and the count of unpaid orders created after `unpaidSince`. */
+export function selectBuyerState(
+  database: Database,
+  userId: string,
+  idempotencyKey: string,
+  unpaidSince: Date,
+): Promise<{ existingOrderId: string | null; unpaidCount: number }> {
+  return queryRow(
+    database,
+    sql`
+    SELECT
+      (SELECT id FROM orders WHERE user_id = ${userId} AND idempotency_key = ${idempotencyKey}) AS existing_order_id,
+      (SELECT count(*) FILTER (WHERE status = 'created') FROM orders
+        WHERE user_id = ${userId} AND created_at > ${unpaidSince}) AS unpaid_count`,
+  );
+}
+
+export function selectOverdueOrders(database: Database, now: Date): Promise<{ id: string }[]> {
+  return queryRows(database, sql`SELECT id FROM orders WHERE status = 'created' AND expires_at <= ${now}`);
+}
+
+export function markOrderPaid(
+  database: Database,
+  orderId: string,
+  payment: { method: PayMethod; payRef: string },
+  now: Date,
+): Promise<OrderRow> {
+  return queryRow(
+    database,
+    sql`
+    UPDATE orders SET status = 'paid', pay_method = ${payment.method}, pay_ref = ${payment.payRef}, paid_at = ${now}
+    WHERE id = ${orderId} RETURNING ${ORDER_COLUMNS}`,
+  );
+}
+
+export async function markOrderClosed(
+  database: Database,
+  orderId: string,
+  status: 'cancelled' | 'refunded' | 'completed',
+  now: Date,
+): Promise<void> {
+  await executeStatement(database, sql`UPDATE orders SET status = ${status}, closed_at = ${now} WHERE id = ${orderId}`);
+}

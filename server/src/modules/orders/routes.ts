@@ -1,0 +1,56 @@
+import { orderEndpoints, type PayMethod, payMethodSchema } from '@tandian/contracts';
+import express from 'express';
+import { getNotificationPath } from '../../gateways/payment/paymentGateway';
+import { type ApiRouter, registerEndpoint } from '../../infrastructure/http/registerEndpoint';
+import type { ServerModule } from '../../infrastructure/serverModule';
+import { createOrder, quoteOrder } from './checkoutService';
+import type { OrderContext } from './orderTypeHandler';
+import { getPaymentGateway, reconcileOpenAttempts, recordPayment, startPayment } from './paymentService';
+import { selectUserOrders } from './queries';
+import { expireUnpaidOrders, getOwnOrder } from './service';
+
+function registerNotificationRoute(api: ApiRouter, context: OrderContext, method: PayMethod): void {
+  const gateway = getPaymentGateway(context, method);
+  // The provider signs the raw body.
+  api.rawRouter.post(getNotificationPath(method), express.raw({ type: () => true }), async (request, response) => {
+    let isAccepted = true;
+    try {
+      const payment = gateway.verifyNotification({ headers: request.headers, rawBody: String(request.body) });
+      if (payment) {
+        await recordPayment(context, method, payment);
+      }
+    } catch (error) {
+      request.log.warn({ err: error }, 'payment notification rejected');
+      isAccepted = false;
+    }
+    const { status, body } = gateway.buildAcknowledgement(isAccepted);
+    response.status(status).send(body);
+  });
+}
+
+export function createOrdersModule(context: OrderContext): ServerModule {
+  const payMethods = payMethodSchema.options.filter((method) => context.gateways.payments[method]);
+  return {
+    registerRoutes(api) {
+      registerEndpoint(api, orderEndpoints.listPayMethods, async () => ({ items: payMethods }));
+      registerEndpoint(api, orderEndpoints.quoteOrder, ({ actor, body }) => quoteOrder(context, actor, body));
+      registerEndpoint(api, orderEndpoints.createOrder, ({ actor, body, headers }) =>
+        createOrder(context, actor, body, headers['idempotency-key']),
+      );
+      registerEndpoint(api, orderEndpoints.listOrders, ({ actor, query }) =>
+        selectUserOrders(context.pool, actor.id, query),
+      );
+      registerEndpoint(api, orderEndpoints.getOrder, ({ actor, params }) =>
+        getOwnOrder(context.pool, actor.id, params.orderId),
+      );
+      registerEndpoint(api, orderEndpoints.payOrder, ({ actor, params, body }) =>
+        startPayment(context, actor.id, params.orderId, body.method),
+      );
+      payMethods.forEach((method) => registerNotificationRoute(api, context, method));
+    },
+    minuteTasks: {
+      reconcileOpenAttempts: () => reconcileOpenAttempts(context),
+      expireUnpaidOrders: () => expireUnpaidOrders(context),
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import type { PoolClient } from 'pg';
+import sql from 'sql-template-tag';
+import { executeStatement } from '../../infrastructure/database';
+import { lockMerchant } from '../merchants/queries';
+
+const MIN_SPEND_SAMPLE_COUNT = 3;
+
+export async function recomputeMerchantRating(client: PoolClient, merchantId: string): Promise<void> {
+  // Locking first gives the aggregate a snapshot that includes every earlier recomputation's reviews.
+  await lockMerchant(client, merchantId);
+  await executeStatement(
+    client,
+    sql`
+    UPDATE merchants SET (rating, review_count, sub_scores, reviewed_spend) = (
+      SELECT round(avg(stars), 1), count(*),
+        jsonb_build_object(
+          'taste', round(avg((sub_scores ->> 'taste')::integer), 1),
+          'env', round(avg((sub_scores ->> 'env')::integer), 1),
+          'service', round(avg((sub_scores ->> 'service')::integer), 1)),
+        CASE WHEN count(spend) >= ${MIN_SPEND_SAMPLE_COUNT}
+          THEN round((percentile_cont(0.5) WITHIN GROUP (ORDER BY spend))::numeric) END
+      FROM reviews WHERE merchant_id = ${merchantId} AND status = 'published')
+    WHERE id = ${merchantId}`,
+  );
+}
