@@ -1,0 +1,24 @@
+import './preview.css';
+import { registerApp } from '@/registerApp';
+import type { DeviceServices } from '@/services/deviceServices';
+import { nativeLocation } from '@/services/location';
+import { DEV_API_URL } from '../app/apiUrl';
+import { createDevOverlay } from '../app/DevOverlay';
+import { fakePaymentLauncher } from '../app/fakePaymentApp';
+import { browserCamera } from './standIns/camera';
+import { BrowserDateTimePicker } from './standIns/dateTimePicker';
+import { browserSecureStorage } from './standIns/secureStorage';
+
+// The end-to-end tests point one build at several servers.
+const apiUrl = localStorage.getItem('apiUrl') ?? DEV_API_URL;
+
+const services: DeviceServices = {
+  apiUrl,
+  secureStorage: browserSecureStorage,
+  location: nativeLocation,
+  camera: browserCamera,
+  DateTimePicker: BrowserDateTimePicker,
+  paymentLauncher: fakePaymentLauncher,
+};
+
+registerApp(services, createDevOverlay(apiUrl));

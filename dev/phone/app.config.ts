@@ -1,0 +1,7 @@
+import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
+import { createAppConfig } from '../../mobile/createAppConfig';
+
+const config: ExpoConfig = createAppConfig({ name: 'Tandian Dev', applicationId: 'app.tandian.dev' });
+
+export default config;

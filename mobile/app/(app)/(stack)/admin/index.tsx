@@ -1,0 +1,1 @@
+export { AdminHomeScreen as default } from '@/components/screens/admin/AdminHomeScreen';

@@ -1,0 +1,1 @@
+export { ManagedDealsScreen as default } from '@/components/screens/deals/ManagedDealsScreen';

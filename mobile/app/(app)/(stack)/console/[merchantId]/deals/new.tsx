@@ -1,0 +1,1 @@
+export { DealEditorScreen as default } from '@/components/screens/deals/DealEditorScreen';

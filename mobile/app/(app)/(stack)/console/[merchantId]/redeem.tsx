@@ -1,0 +1,1 @@
+export { RedemptionScreen as default } from '@/components/screens/vouchers/RedemptionScreen';

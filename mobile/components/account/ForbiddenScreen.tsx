@@ -1,0 +1,13 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+
+export function ForbiddenScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title="">
+      <EmptyState icon={Lock} title={t('errors.forbidden')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { Stack } from 'expo-router';
+import { CityPickerScreen } from '@/components/screens/cities/CityPickerScreen';
+import { useProfileSync } from '@/hooks/cities/useCities';
+import { useCityStore } from '@/stores/cityStore';
+
+function AppStack() {
+  useProfileSync();
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
+
+/** Every screen needs a city, so the first launch starts with the picker. */
+export function AppLayout() {
+  const hasCity = useCityStore((state) => state.city !== null);
+  return hasCity ? <AppStack /> : <CityPickerScreen isFirstLaunch />;
+}

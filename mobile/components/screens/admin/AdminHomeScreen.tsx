@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+
+/** `path` is the route under `/admin`, and the key of the tool's label. */
+const ADMIN_TOOLS = [{ path: 'moderation', icon: ShieldCheck }] as const;
+
+export function AdminHomeScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('admin.title')}>
+      <RowGroup>
+        {ADMIN_TOOLS.map(({ path, icon }) => (
+          <Row key={path} icon={icon} title={t(`admin.tools.${path}`)} onPress={() => router.push(`/admin/${path}`)} />
+        ))}
+      </RowGroup>
+    </Screen>
+  );
+}

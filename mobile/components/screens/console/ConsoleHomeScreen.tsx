@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { useFormatters } from '@/hooks/app/useFormatters';
+import { useConsoleMerchant } from '@/hooks/console/useManagedMerchants';
+import { listConsoleTools } from './consoleTools';
+
+export function ConsoleHomeScreen() {
+  const { t } = useTranslation();
+  const { getMerchantName } = useFormatters();
+  const merchant = useConsoleMerchant();
+  return (
+    <Screen title={getMerchantName(merchant)}>
+      <Button
+        icon={ScanLine}
+        label={t('vouchers.redemption.title')}
+        onPress={() => router.push(`/console/${merchant.id}/redeem`)}
+      />
+      <RowGroup>
+        {listConsoleTools(merchant).map(({ path, icon }) => (
+          <Row
+            key={path}
+            icon={icon}
+            title={t(`merchantConsole.tools.${path}`)}
+            onPress={() => router.push(`/console/${merchant.id}/${path}`)}
+          />
+        ))}
+      </RowGroup>
+    </Screen>
+  );
+}

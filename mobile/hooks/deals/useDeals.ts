@@ -1,0 +1,22 @@
+import { dealEndpoints } from '@tandian/contracts';
+import { useEditorQuery, useEndpointMutation, useEndpointPages, useEndpointQuery } from '../api/useEndpoint';
+
+export function useDeal(dealId: string) {
+  return useEndpointQuery(dealEndpoints.getDeal, { params: { dealId } }, { staleTime: 0 });
+}
+
+export function useEditedDeal(dealId: string) {
+  return useEditorQuery(dealEndpoints.getDeal, { params: { dealId } });
+}
+
+export function useManagedDeals(merchantId: string) {
+  return useEndpointPages(dealEndpoints.listManagedDeals, { params: { merchantId }, query: {} });
+}
+
+export function useCreateDeal() {
+  return useEndpointMutation(dealEndpoints.createDeal);
+}
+
+export function useUpdateDeal() {
+  return useEndpointMutation(dealEndpoints.updateDeal);
+}

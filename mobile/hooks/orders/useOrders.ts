@@ -1,0 +1,20 @@
+import { orderEndpoints } from '@tandian/contracts';
+import { useEndpointQuery } from '../api/useEndpoint';
+
+const POLL_INTERVAL_MS = 5000;
+
+/** Polls while the order is unpaid. */
+export function useOrder(orderId: string) {
+  return useEndpointQuery(
+    orderEndpoints.getOrder,
+    { params: { orderId } },
+    {
+      staleTime: 0,
+      refetchInterval: (query) => query.state.data?.status === 'created' && POLL_INTERVAL_MS,
+    },
+  );
+}
+
+export function useUnpaidOrders() {
+  return useEndpointQuery(orderEndpoints.listOrders, { query: { status: 'created' } });
+}

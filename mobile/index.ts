@@ -1,0 +1,4 @@
+import { registerApp } from './registerApp';
+import { nativeServices } from './services/nativeServices';
+
+registerApp(nativeServices);

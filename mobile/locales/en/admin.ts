@@ -1,0 +1,6 @@
+export const admin = {
+  title: 'Admin console',
+  tools: {
+    moderation: 'Moderation',
+  },
+};

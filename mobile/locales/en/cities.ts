@@ -1,0 +1,15 @@
+export const cities = {
+  title: 'Choose a city',
+  heading: 'Choose ',
+  headingAccent: 'your city',
+  introduction: 'Find places worth going to, with reviews you can trust.',
+  search: 'Search cities',
+  noMatch: 'No city matches.',
+  noMatchHint: 'Try its English name, Chinese name or pinyin.',
+  locate: 'Locate me',
+  noPosition: 'We couldn’t get your location. Pick a city from the list.',
+  noneNearby: 'No listed city is within 100 km. Pick one from the list.',
+  fromCentre: 'Distances are from the city centre.',
+  outsideCity: 'You’re outside this city, so distances are from its centre.',
+  centreWithoutPosition: 'Location is unavailable, so distances are from the city centre.',
+};

@@ -1,0 +1,43 @@
+import { admin } from './admin';
+import { checkout } from './checkout';
+import { cities } from './cities';
+import { common } from './common';
+import { deals } from './deals';
+import { errors } from './errors';
+import { home } from './home';
+import { me } from './me';
+import { merchant } from './merchant';
+import { merchantConsole } from './merchantConsole';
+import { moderation } from './moderation';
+import { payment } from './payment';
+import { recommendations } from './recommendations';
+import { reviews } from './reviews';
+import { scan } from './scan';
+import { search } from './search';
+import { signIn } from './signIn';
+import { validation } from './validation';
+import { vouchers } from './vouchers';
+import { wallet } from './wallet';
+
+export const en = {
+  admin,
+  checkout,
+  cities,
+  common,
+  deals,
+  errors,
+  home,
+  me,
+  merchant,
+  merchantConsole,
+  moderation,
+  payment,
+  recommendations,
+  reviews,
+  scan,
+  search,
+  signIn,
+  validation,
+  vouchers,
+  wallet,
+};

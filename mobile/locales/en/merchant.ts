@@ -1,0 +1,17 @@
+export const merchant = {
+  noReviews: 'No reviews yet',
+  perPerson: '{{price}} per person',
+  spendUnknown: 'Spend unknown',
+  dealFrom: 'Deals from {{price}}',
+  open: 'Open',
+  closed: 'Closed',
+  until: 'until {{time}}',
+  opensAt: 'Opens {{time}}',
+  allDay: '24 hours',
+  hoursUnknown: 'Hours unknown',
+  closedOn: 'Closed on {{dates}}',
+  addressUnknown: 'Address unknown',
+  call: 'Call {{phoneMasked}}',
+  dishes: 'Recommended dishes',
+  review: 'Review',
+};

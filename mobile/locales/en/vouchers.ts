@@ -1,0 +1,27 @@
+export const vouchers = {
+  title: 'Voucher',
+  status: {
+    unused: 'Unused',
+    used: 'Used',
+    expired: 'Expired',
+    refunded: 'Refunded',
+  },
+  validFrom: 'valid from {{date}}',
+  validTo: 'valid to {{date}}',
+  position: '{{position}} of {{unitCount}}',
+  qrCode: 'Voucher QR code',
+  copy: 'Copy code',
+  empty: 'No vouchers here',
+  emptyHint: 'Buy a deal, then show its voucher at the counter.',
+  findDeal: 'Find a deal',
+  redemption: {
+    title: 'Redeem a voucher',
+    code: 'Voucher code',
+    codeHint: 'Scan the customer’s QR code, or type the 12 characters under it.',
+    submit: 'Redeem',
+    done: 'Redeemed',
+    next: 'Redeem another',
+    notVoucher: 'That QR code isn’t a Tandian voucher.',
+    cameraDenied: 'Scanning needs the camera. You can type the code instead.',
+  },
+};

@@ -1,0 +1,6 @@
+export const wallet = {
+  heading: 'Your ',
+  headingAccent: 'wallet',
+  guestTitle: 'Your vouchers live here.',
+  guestHint: 'Sign in to see them.',
+};

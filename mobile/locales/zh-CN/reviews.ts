@@ -1,0 +1,42 @@
+import type { Translations } from '../translations';
+
+export const reviews: Translations['reviews'] = {
+  title: '评价',
+  count_other: '{{count}} 条评价',
+  emptyHint: '来过这里？写下第一条评价吧。',
+  readMore: '展开全文',
+  status: {
+    pending: '审核中',
+    rejected: '未通过',
+  },
+  rejectedBecause: '未通过原因：{{reason}}。修改后可重新提交。',
+  rejectionReasons: {
+    advertising: '含广告信息',
+    abuse: '含辱骂或不当内容',
+    off_topic: '内容无关',
+    personal_data: '含个人隐私信息',
+    not_genuine: '非真实体验',
+  },
+  subScores: {
+    taste: '口味',
+    result: '效果',
+    room: '房间',
+    teaching: '教学',
+    quality: '品质',
+    env: '环境',
+    service: '服务',
+  },
+  formHeading: '体验',
+  formHeadingAccent: '怎么样？',
+  overall: '总体',
+  text: '评价内容',
+  textPlaceholder: '体验了什么？有什么想告诉大家的？',
+  spend: '人均消费（选填）',
+  moderationNote: '评价审核后公开；如未通过，我们会告知原因。',
+  submit: '发布评价',
+  nextAllowed: '下次可评价时间：{{date}}',
+  editOwn: '修改我的评价',
+  deleteTitle: '删除这条评价？',
+  deleteMessage: '删除后无法恢复，30 天的评价间隔不会重置。',
+  deleteConfirm: '删除评价',
+};

@@ -1,0 +1,26 @@
+import { createContext, use } from 'react';
+import type { CameraService } from './camera';
+import type { DateTimePicker } from './dateTimePicker';
+import type { LocationService } from './location';
+import type { PaymentLauncher } from './paymentLauncher';
+import type { SecureStorage } from './secureStorage';
+
+/** Everything that the app needs from the device and that an entry point supplies. */
+export interface DeviceServices {
+  apiUrl: string;
+  secureStorage: SecureStorage;
+  location: LocationService;
+  camera: CameraService;
+  DateTimePicker: DateTimePicker;
+  paymentLauncher: PaymentLauncher;
+}
+
+export const DeviceServicesContext = createContext<DeviceServices | null>(null);
+
+export function useDeviceServices(): DeviceServices {
+  const services = use(DeviceServicesContext);
+  if (!services) {
+    throw new Error('useDeviceServices requires a DeviceServicesContext provider');
+  }
+  return services;
+}

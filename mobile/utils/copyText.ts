@@ -1,0 +1,8 @@
+import { setStringAsync } from 'expo-clipboard';
+import { i18n } from '@/services/i18n';
+import { showToast } from '@/stores/toastStore';
+
+export async function copyText(text: string): Promise<void> {
+  await setStringAsync(text);
+  showToast(i18n.t('common.copied'));
+}
