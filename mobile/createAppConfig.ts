@@ -1,6 +1,10 @@
 import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { THEME_COLORS } from './constants/theme';
+import { mapPlugins } from './plugins/mapPlugins';
+import { mediaPlugins } from './plugins/mediaPlugins';
+import { notificationPlugins } from './plugins/notificationPlugins';
+import { paymentPlugins } from './plugins/paymentPlugins';
 
 interface AppIdentity {
   name: string;
@@ -50,6 +54,10 @@ export function createAppConfig({ name, applicationId, apiUrl }: AppIdentity): E
       ],
       ['expo-location', { locationWhenInUsePermission: 'Tandian uses your location to show places near you.' }],
       'expo-localization',
+      ...mapPlugins,
+      ...mediaPlugins,
+      ...notificationPlugins,
+      ...paymentPlugins,
     ],
     extra: { apiUrl },
   };

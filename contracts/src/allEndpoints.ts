@@ -1,7 +1,7 @@
+import type { Endpoint } from './endpoint';
 import { accountEndpoints } from './accounts';
 import { cityEndpoints } from './cities';
 import { dealEndpoints } from './deals';
-import type { Endpoint } from './endpoint';
 import { merchantPageEndpoints } from './merchantPage';
 import { merchantEndpoints } from './merchants';
 import { moderationEndpoints } from './moderation';

@@ -2,6 +2,8 @@ import { createFileMediaStorage } from '@tandian/server/gateways/mediaStorage/fi
 import type { ServerContext } from '@tandian/server/infrastructure/context';
 import { connectDatabase } from '@tandian/server/infrastructure/database';
 import { createLogger } from '@tandian/server/infrastructure/logger';
+import { createDevPushGateway } from '../fakes/devPushGateway';
+import { createDevTileSource } from '../fakes/devTileSource';
 import { FakeClock } from '../fakes/fakeClock';
 import { FakePaymentGateway } from '../fakes/fakePaymentGateway';
 import { FakeSmsGateway } from '../fakes/fakeSmsGateway';
@@ -24,6 +26,8 @@ export async function createDevContext(databaseUrl: string, mediaDirectory: stri
       sms: new FakeSmsGateway(),
       payments: { wechat: new FakePaymentGateway('wechat'), alipay: new FakePaymentGateway('alipay') },
       mediaStorage: createFileMediaStorage(mediaDirectory),
+      tiles: await createDevTileSource(process.env.DEMO_DATA_DIRECTORY),
+      push: createDevPushGateway(),
     },
   } satisfies ServerContext;
 }

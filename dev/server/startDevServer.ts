@@ -39,7 +39,7 @@ export async function startDevServer({
   await prepareData?.(context);
 
   const controlRouter = createControlRouter(context, () => server.jobRunner.runDueWork());
-  const server: TandianServer = createServer(context, (app) =>
+  const server: TandianServer = await createServer(context, (app) =>
     express()
       .use(cors({ origin: LOOPBACK_ORIGIN_PATTERN, exposedHeaders: SERVER_TIME_HEADER, maxAge: 3600 }))
       .use('/dev', controlRouter)

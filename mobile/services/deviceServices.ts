@@ -2,7 +2,11 @@ import { createContext, use } from 'react';
 import type { CameraService } from './camera';
 import type { DateTimePicker } from './dateTimePicker';
 import type { LocationService } from './location';
+import type { MapService } from './map/mapService';
+import type { MediaService } from './media/mediaService';
+import type { NotificationService } from './notifications/notificationService';
 import type { PaymentLauncher } from './paymentLauncher';
+import type { PushGateway } from './push/pushGateway';
 import type { SecureStorage } from './secureStorage';
 
 /** Everything that the app needs from the device and that an entry point supplies. */
@@ -13,6 +17,10 @@ export interface DeviceServices {
   camera: CameraService;
   DateTimePicker: DateTimePicker;
   paymentLauncher: PaymentLauncher;
+  map: MapService;
+  media: MediaService;
+  push: PushGateway;
+  notifications: NotificationService;
 }
 
 export const DeviceServicesContext = createContext<DeviceServices | null>(null);

@@ -3,14 +3,24 @@ import { nativeCamera } from './camera';
 import { NativeDateTimePicker } from './dateTimePicker';
 import type { DeviceServices } from './deviceServices';
 import { nativeLocation } from './location';
+import { nativeMap } from './map/nativeMap';
+import { nativeMedia } from './media/nativeMedia';
+import { nativeNotifications } from './notifications/nativeNotifications';
 import { nativePaymentLauncher } from './paymentLauncher';
+import { createSocketPushGateway } from './push/socketPushGateway';
 import { nativeSecureStorage } from './secureStorage';
 
+const apiUrl: string = Constants.expoConfig?.extra?.apiUrl;
+
 export const nativeServices: DeviceServices = {
-  apiUrl: Constants.expoConfig?.extra?.apiUrl,
+  apiUrl,
   secureStorage: nativeSecureStorage,
   location: nativeLocation,
   camera: nativeCamera,
   DateTimePicker: NativeDateTimePicker,
   paymentLauncher: nativePaymentLauncher,
+  map: nativeMap,
+  media: nativeMedia,
+  push: createSocketPushGateway(apiUrl),
+  notifications: nativeNotifications,
 };

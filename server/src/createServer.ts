@@ -5,6 +5,7 @@ import { createModules, createOrderContext } from './createModules';
 import type { ServerContext } from './infrastructure/context';
 import { createHttpApp } from './infrastructure/http/createHttpApp';
 import { createJobRunner, type JobRunner } from './infrastructure/jobs';
+import { startPushDelivery } from './modules/notifications/pushDelivery';
 
 export interface TandianServer {
   /** Not yet listening. */
@@ -16,17 +17,21 @@ export interface TandianServer {
 }
 
 /** `wrapApp` lets an entry point put its own middleware in front of the API. */
-export function createServer(context: ServerContext, wrapApp = (app: RequestListener) => app): TandianServer {
+export async function createServer(
+  context: ServerContext,
+  wrapApp = (app: RequestListener) => app,
+): Promise<TandianServer> {
   const modules = createModules(createOrderContext(context));
   const app = createHttpApp(context, modules, (request, endpoint) => authorizeRequest(context, request, endpoint));
   const httpServer = createHttpServer(wrapApp(app));
   const jobRunner = createJobRunner(context, modules);
+  const pushDelivery = await startPushDelivery(context, httpServer);
 
   return {
     httpServer,
     jobRunner,
     async close() {
-      await Promise.all([promisify(httpServer.close.bind(httpServer))(), jobRunner.stop()]);
+      await Promise.all([promisify(httpServer.close.bind(httpServer))(), jobRunner.stop(), pushDelivery.stop()]);
     },
   };
 }

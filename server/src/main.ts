@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from './createServer';
 import { createFileMediaStorage, mediaSettingsSchema } from './gateways/mediaStorage/fileMediaStorage';
+import { createSocketPushGateway } from './gateways/push/socketPushGateway';
 import { createHttpSmsGateway, smsSettingsSchema } from './gateways/sms/httpSmsGateway';
+import { createPmtilesSource, tileSettingsSchema } from './gateways/tiles/pmtilesSource';
 import { systemClock } from './infrastructure/clock';
 import { parseSettings, serverSettingsSchema, toServerConfig } from './infrastructure/config';
 import { connectDatabase } from './infrastructure/database';
@@ -9,7 +11,11 @@ import { createLogger } from './infrastructure/logger';
 import { exitWithError } from './infrastructure/process';
 import { migrateDatabase } from './migrateDatabase';
 
-const settingsSchema = serverSettingsSchema.extend({ ...smsSettingsSchema.shape, ...mediaSettingsSchema.shape });
+const settingsSchema = serverSettingsSchema.extend({
+  ...smsSettingsSchema.shape,
+  ...mediaSettingsSchema.shape,
+  ...tileSettingsSchema.shape,
+});
 
 async function main(): Promise<void> {
   const settings = parseSettings(settingsSchema, process.env);
@@ -17,7 +23,7 @@ async function main(): Promise<void> {
   const pool = await connectDatabase(settings.DATABASE_URL, logger);
   await migrateDatabase(pool, logger);
 
-  const server = createServer({
+  const server = await createServer({
     pool,
     logger,
     clock: systemClock,
@@ -25,6 +31,8 @@ async function main(): Promise<void> {
     gateways: {
       sms: createHttpSmsGateway(settings),
       payments: {},
+      tiles: await createPmtilesSource(settings.TILE_DIRECTORY),
+      push: createSocketPushGateway(),
       mediaStorage: createFileMediaStorage(settings.MEDIA_DIRECTORY),
     },
   });

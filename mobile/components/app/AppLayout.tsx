@@ -1,11 +1,17 @@
 import { Stack } from 'expo-router';
+import { PushConnection } from '@/components/notification/PushConnection';
 import { CityPickerScreen } from '@/components/screens/cities/CityPickerScreen';
 import { useProfileSync } from '@/hooks/cities/useCities';
 import { useCityStore } from '@/stores/cityStore';
 
 function AppStack() {
   useProfileSync();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <PushConnection />
+    </>
+  );
 }
 
 /** Every screen needs a city, so the first launch starts with the picker. */

@@ -5,4 +5,5 @@ export const home = {
   popular: 'Popular ',
   popularAccent: 'in {{cityName}}',
   noMerchants: 'No places are listed in {{cityName}} yet.',
+  lifeTools: 'Life tools',
 };

@@ -17,4 +17,10 @@ export const me = {
   signOutTitle: 'Sign out?',
   signOutMessage: 'Your vouchers stay in your account. Drafts and carts on this phone are removed.',
   signOutConfirm: 'Yes, sign out',
+  links: {
+    orders: 'Orders',
+    bookings: 'Bookings',
+    reviews: 'My reviews',
+    saved: 'Saved',
+  },
 };

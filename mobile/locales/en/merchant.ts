@@ -14,4 +14,12 @@ export const merchant = {
   call: 'Call {{phoneMasked}}',
   dishes: 'Recommended dishes',
   review: 'Review',
+  services: {
+    booking: 'Book',
+    queue: 'Queue',
+    takeout: 'Takeout',
+    film: 'Showtimes',
+    hotel: 'Rooms',
+    membership: 'Member',
+  },
 };

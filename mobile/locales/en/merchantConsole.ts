@@ -2,6 +2,9 @@ export const merchantConsole = {
   tools: {
     deals: 'Deals',
     services: 'Services',
+    bookings: 'Bookings',
+    queue: 'Queue',
+    reviews: 'Reviews',
   },
   servicesHint: 'Customers see only the services that you switch on.',
   services: {

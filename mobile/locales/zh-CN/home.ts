@@ -7,4 +7,5 @@ export const home: Translations['home'] = {
   popular: '{{cityName}}',
   popularAccent: '人气好店',
   noMerchants: '{{cityName}}还没有收录商户。',
+  lifeTools: '生活工具',
 };

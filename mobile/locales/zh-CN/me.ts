@@ -19,4 +19,10 @@ export const me: Translations['me'] = {
   signOutTitle: '退出登录？',
   signOutMessage: '券仍保存在账号中，本机的草稿和购物车会被清除。',
   signOutConfirm: '确认退出',
+  links: {
+    orders: '订单',
+    bookings: '预订',
+    reviews: '我的评价',
+    saved: '收藏',
+  },
 };

@@ -16,4 +16,12 @@ export const merchant: Translations['merchant'] = {
   call: '拨打 {{phoneMasked}}',
   dishes: '推荐菜',
   review: '写评价',
+  services: {
+    booking: '预订',
+    queue: '排队',
+    takeout: '外卖',
+    film: '购票',
+    hotel: '订房',
+    membership: '会员',
+  },
 };

@@ -4,6 +4,9 @@ export const merchantConsole: Translations['merchantConsole'] = {
   tools: {
     deals: '团购',
     services: '服务开关',
+    bookings: '预订管理',
+    queue: '排队叫号',
+    reviews: '评价回复',
   },
   servicesHint: '顾客只会看到你已开通的服务。',
   services: {

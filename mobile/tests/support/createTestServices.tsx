@@ -1,4 +1,8 @@
 import { TextInput, View } from 'react-native';
+import { createSocketPushGateway } from '@/services/push/socketPushGateway';
+import { createFakeMap } from './fakeMap';
+import { createFakeMedia } from './fakeMedia';
+import { createFakeNotifications } from './fakeNotifications';
 import { server } from './server';
 
 function createMemoryStorage() {
@@ -31,6 +35,10 @@ export function createTestServices(overrides = {}) {
       <TextInput aria-label={label} value={value} onChangeText={onChange} />
     ),
     paymentLauncher: createPaymentLauncher(),
+    map: createFakeMap(),
+    media: createFakeMedia(),
+    push: createSocketPushGateway(server.getTestServer().url),
+    notifications: createFakeNotifications(),
     ...overrides,
   };
 }

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
+import { PendingBookingsSection } from '@/components/booking/PendingBookingsSection';
+import { QueueCallerSection } from '@/components/queue/QueueCallerSection';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -20,6 +22,8 @@ export function ConsoleHomeScreen() {
         label={t('vouchers.redemption.title')}
         onPress={() => router.push(`/console/${merchant.id}/redeem`)}
       />
+      {merchant.services.includes('booking') && <PendingBookingsSection />}
+      {merchant.services.includes('queue') && <QueueCallerSection />}
       <RowGroup>
         {listConsoleTools(merchant).map(({ path, icon }) => (
           <Row

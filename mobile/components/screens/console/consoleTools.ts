@@ -1,7 +1,10 @@
 import type { ManagedMerchant, MerchantService, StaffRole } from '@tandian/contracts';
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Ticket from 'lucide-react-native/icons/ticket';
 import ToggleRight from 'lucide-react-native/icons/toggle-right';
+import Users from 'lucide-react-native/icons/users';
 import type { Translations } from '@/locales/translations';
 
 interface ConsoleTool {
@@ -15,6 +18,9 @@ interface ConsoleTool {
 }
 
 const CONSOLE_TOOLS: ConsoleTool[] = [
+  { path: 'bookings', icon: CalendarCheck, role: 'staff', services: ['booking'] },
+  { path: 'queue', icon: Users, role: 'staff', services: ['queue'] },
+  { path: 'reviews', icon: MessageSquare, role: 'staff' },
   { path: 'deals', icon: Ticket, role: 'owner', services: ['deals'] },
   { path: 'services', icon: ToggleRight, role: 'owner' },
 ];

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { NotificationBell } from '@/components/notification/NotificationBell';
 import { Icon } from '@/components/ui/Icon';
 import { SEARCH_BAR_CLASSES } from '@/components/ui/SearchInput';
 import { Text } from '@/components/ui/Text';
@@ -23,6 +24,7 @@ export function HomeHeader({ cityName }: { cityName: string }) {
           </Text>
           <Icon icon={ChevronDown} />
         </Pressable>
+        <NotificationBell />
       </View>
       <Pressable
         role="button"

@@ -5,6 +5,7 @@ import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { MerchantTile } from '@/components/merchant/MerchantTile';
 import { UnpaidOrders } from '@/components/order/UnpaidOrders';
+import { LiveTickets } from '@/components/queue/LiveTickets';
 import { ForYouSection } from '@/components/recommendation/ForYouSection';
 import { PagedList } from '@/components/ui/PagedList';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
@@ -57,6 +58,7 @@ export function HomeScreen() {
           <>
             <HomeHeader cityName={cityName} />
             <CategoryGrid />
+            <LiveTickets />
             <UnpaidOrders />
             <ForYouSection />
             <Section title={t('home.popular', { cityName })} accent={t('home.popularAccent', { cityName })} />

@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useCurrentUser, useSignOut } from '@/hooks/account/useAccount';
+import { ActivityGrid } from './ActivityGrid';
 import { ConsoleRows } from './ConsoleRows';
 import { PreferenceRows } from './PreferenceRows';
 
@@ -45,6 +46,7 @@ export function MeScreen() {
       ) : (
         <GuestCard />
       )}
+      {user && <ActivityGrid />}
       {user && <ConsoleRows user={user} />}
       <RowGroup>
         <PreferenceRows />

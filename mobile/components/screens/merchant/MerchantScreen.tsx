@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MediaSection } from '@/components/media/MediaSection';
 import { MerchantHero } from '@/components/media/MerchantHero';
 import { ContactCard } from '@/components/merchant/ContactCard';
 import { DishesSection } from '@/components/review/DishesSection';
 import { OwnReviewCard } from '@/components/review/OwnReviewCard';
 import { RatingSummary } from '@/components/review/RatingSummary';
 import { ReviewsSection } from '@/components/review/ReviewsSection';
+import { MerchantHeaderActions } from '@/components/save/MerchantHeaderActions';
 import { Heading } from '@/components/ui/Heading';
 import { Notice } from '@/components/ui/Notice';
 import { CachedDataNotice } from '@/components/ui/QueryView';
@@ -19,6 +21,7 @@ import { useFormatters } from '@/hooks/app/useFormatters';
 import { useMerchantPage } from '@/hooks/merchants/useMerchants';
 import { DealsSection } from './DealsSection';
 import { MerchantFooter } from './MerchantFooter';
+import { ServiceButtons } from './ServiceButtons';
 
 /** Past this scroll offset the header gets a background, so that content stays clear of the status bar. */
 const HEADER_SCROLL_OFFSET = 80;
@@ -60,8 +63,10 @@ export function MerchantScreen({ merchantId }: { merchantId: string }) {
         ) : (
           <Notice tone="danger" message={t('errors.merchant_closed')} />
         )}
+        {isActive && <ServiceButtons merchant={merchant} />}
         <DealsSection deals={merchant.deals} />
         <DishesSection merchant={merchant} />
+        <MediaSection merchant={merchant} />
         <ReviewsSection merchant={merchant} />
       </ScrollView>
       <View
@@ -77,6 +82,7 @@ export function MerchantScreen({ merchantId }: { merchantId: string }) {
             </Text>
           )}
         </View>
+        <MerchantHeaderActions merchant={merchant} />
       </View>
     </ScreenFrame>
   );

@@ -1,0 +1,3 @@
+export function PendingBookingsSection() {
+  return null;
+}

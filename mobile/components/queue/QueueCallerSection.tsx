@@ -1,0 +1,3 @@
+export function QueueCallerSection() {
+  return null;
+}

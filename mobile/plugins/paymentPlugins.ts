@@ -1,0 +1,3 @@
+import type { FeaturePlugins } from './featurePlugins';
+
+export const paymentPlugins: FeaturePlugins = [];

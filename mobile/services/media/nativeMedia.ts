@@ -1,0 +1,3 @@
+import type { MediaService } from './mediaService';
+
+export const nativeMedia: MediaService = {};

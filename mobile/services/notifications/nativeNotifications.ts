@@ -1,0 +1,3 @@
+import type { NotificationService } from './notificationService';
+
+export const nativeNotifications: NotificationService = {};

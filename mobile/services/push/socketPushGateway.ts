@@ -1,0 +1,5 @@
+import type { PushGateway } from './pushGateway';
+
+export function createSocketPushGateway(apiUrl: string): PushGateway {
+  return { apiUrl };
+}
