@@ -42,6 +42,14 @@ export const ERROR_STATUSES = {
   voucher_expired: 409,
   voucher_refunded: 409,
   voucher_not_yet_valid: 409,
+
+  media_invalid: 400,
+  media_unavailable: 409,
+  video_too_long: 400,
+  upload_offset_mismatch: 409,
+  upload_quota_exceeded: 409,
+  account_suspended: 403,
+  reply_removed: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

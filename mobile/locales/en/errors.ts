@@ -35,4 +35,11 @@ export const errors = {
   voucher_expired: 'This voucher has expired.',
   voucher_refunded: 'This voucher was refunded.',
   voucher_not_yet_valid: 'Not valid yet',
+  media_invalid: 'That file can’t be used. Choose another photo or video.',
+  media_unavailable: 'A photo or video is no longer available. Remove it and add it again.',
+  video_too_long: 'Videos can be up to 60 seconds long.',
+  upload_offset_mismatch: 'The upload was interrupted. Try again.',
+  upload_quota_exceeded: 'You’ve reached today’s upload limit. Try again tomorrow.',
+  account_suspended: 'Your account is suspended from posting. Your orders and vouchers still work.',
+  reply_removed: 'A moderator removed your reply, so this review can’t be answered again.',
 };

@@ -37,4 +37,11 @@ export const errors: Translations['errors'] = {
   voucher_expired: '该券已过期。',
   voucher_refunded: '该券已退款。',
   voucher_not_yet_valid: '该券尚未生效',
+  media_invalid: '无法使用这个文件，请换一张照片或一段视频。',
+  media_unavailable: '有照片或视频已失效，请移除后重新添加。',
+  video_too_long: '视频不能超过 60 秒。',
+  upload_offset_mismatch: '上传中断，请重试。',
+  upload_quota_exceeded: '今日上传已达上限，请明天再试。',
+  account_suspended: '你的账号已被禁止发布内容，订单和券仍可正常使用。',
+  reply_removed: '你的回复已被管理员移除，无法再次回复这条评价。',
 };
