@@ -50,6 +50,15 @@ export const ERROR_STATUSES = {
   upload_quota_exceeded: 409,
   account_suspended: 403,
   reply_removed: 409,
+
+  booking_outside_hours: 409,
+  booking_slot_unavailable: 409,
+  booking_limit_exceeded: 409,
+  booking_status_conflict: 409,
+  queue_closed: 409,
+  queue_empty: 409,
+  ticket_already_held: 409,
+  ticket_status_conflict: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -42,4 +42,12 @@ export const errors = {
   upload_quota_exceeded: 'You’ve reached today’s upload limit. Try again tomorrow.',
   account_suspended: 'Your account is suspended from posting. Your orders and vouchers still work.',
   reply_removed: 'A moderator removed your reply, so this review can’t be answered again.',
+  booking_outside_hours: 'That time is outside opening hours. Choose another.',
+  booking_slot_unavailable: 'That time is no longer available. Choose another.',
+  booking_limit_exceeded: 'You already have {{limit}} upcoming bookings here.',
+  booking_status_conflict: 'This booking has changed. Check its latest status.',
+  queue_closed: 'The queue isn’t taking numbers right now.',
+  queue_empty: 'Nobody is waiting for this table size.',
+  ticket_already_held: 'You already have a number here.',
+  ticket_status_conflict: 'This number has changed. Check its latest status.',
 };

@@ -44,4 +44,12 @@ export const errors: Translations['errors'] = {
   upload_quota_exceeded: '今日上传已达上限，请明天再试。',
   account_suspended: '你的账号已被禁止发布内容，订单和券仍可正常使用。',
   reply_removed: '你的回复已被管理员移除，无法再次回复这条评价。',
+  booking_outside_hours: '该时间不在营业时间内，请重新选择。',
+  booking_slot_unavailable: '该时段已不可预约，请重新选择。',
+  booking_limit_exceeded: '你在这里已有 {{limit}} 个待到店的预约。',
+  booking_status_conflict: '预约状态已变化，请查看最新状态。',
+  queue_closed: '当前暂停取号。',
+  queue_empty: '该桌型暂无人排队。',
+  ticket_already_held: '你已在这里取过号了。',
+  ticket_status_conflict: '号码状态已变化，请查看最新状态。',
 };
