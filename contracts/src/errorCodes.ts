@@ -59,6 +59,8 @@ export const ERROR_STATUSES = {
   queue_empty: 409,
   ticket_already_held: 409,
   ticket_status_conflict: 409,
+
+  booking_resource_limit_exceeded: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

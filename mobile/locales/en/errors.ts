@@ -50,4 +50,5 @@ export const errors = {
   queue_empty: 'Nobody is waiting for this table size.',
   ticket_already_held: 'You already have a number here.',
   ticket_status_conflict: 'This number has changed. Check its latest status.',
+  booking_resource_limit_exceeded: 'You can add up to {{limit}}. Edit one that you no longer use.',
 };

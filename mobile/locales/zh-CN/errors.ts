@@ -52,4 +52,5 @@ export const errors: Translations['errors'] = {
   queue_empty: '该桌型暂无人排队。',
   ticket_already_held: '你已在这里取过号了。',
   ticket_status_conflict: '号码状态已变化，请查看最新状态。',
+  booking_resource_limit_exceeded: '最多可添加 {{limit}} 个，请修改不再使用的项目。',
 };
