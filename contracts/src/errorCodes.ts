@@ -61,6 +61,21 @@ export const ERROR_STATUSES = {
   ticket_status_conflict: 409,
 
   booking_resource_limit_exceeded: 409,
+
+  order_not_cancellable: 409,
+  order_not_refundable: 409,
+  refund_deadline_passed: 409,
+  refund_not_failed: 409,
+  red_packet_not_applicable: 409,
+  campaign_not_active: 409,
+  campaign_locked: 409,
+  budget_below_spent: 409,
+  already_voted: 409,
+  vote_required: 409,
+  already_drawn: 409,
+  pool_exhausted: 409,
+  pay_code_not_found: 404,
+  member_not_found: 404,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
