@@ -1,25 +1,37 @@
 import type { Endpoint } from './endpoint';
 import { accountEndpoints } from './accounts';
+import { adminOrderEndpoints } from './adminOrders';
+import { campaignEndpoints } from './campaigns';
 import { cityEndpoints } from './cities';
 import { dealEndpoints } from './deals';
+import { membershipEndpoints } from './memberships';
 import { merchantPageEndpoints } from './merchantPage';
 import { merchantEndpoints } from './merchants';
 import { moderationEndpoints } from './moderation';
 import { orderEndpoints } from './orders';
+import { promotionEndpoints } from './promotions';
+import { redPacketEndpoints } from './redPackets';
 import { reviewEndpoints } from './reviews';
+import { scanPayEndpoints } from './scanPay';
 import { searchEndpoints } from './search';
 import { systemEndpoints } from './system';
 import { voucherEndpoints } from './vouchers';
 
 const endpointGroups: Record<string, Endpoint>[] = [
   accountEndpoints,
+  adminOrderEndpoints,
+  campaignEndpoints,
   cityEndpoints,
   dealEndpoints,
+  membershipEndpoints,
   merchantPageEndpoints,
   merchantEndpoints,
   moderationEndpoints,
   orderEndpoints,
+  promotionEndpoints,
+  redPacketEndpoints,
   reviewEndpoints,
+  scanPayEndpoints,
   searchEndpoints,
   systemEndpoints,
   voucherEndpoints,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { countCodePoints, normalizePhone } from './rules/text';
+import { countCodePoints, normalizeCode, normalizePhone } from './rules/text';
 
 export const MAX_AMOUNT = 100_000_000;
 export const MAX_PAGE_SIZE = 50;
@@ -39,6 +39,18 @@ export function createTextSchema(min: number, max: number) {
           params: { rule: length < min ? 'tooShort' : 'tooLong', min, max },
         });
       }
+    });
+}
+
+/** A code as people type it: case, width, spaces and hyphens are ignored. */
+export function createCodeSchema(length: number) {
+  return z
+    .string()
+    .max(100)
+    .transform(normalizeCode)
+    .refine((code) => code.length === length, {
+      message: `must have ${length} characters`,
+      params: { rule: 'codeLength', length },
     });
 }
 

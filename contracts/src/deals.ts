@@ -29,9 +29,16 @@ const dealFieldsSchema = z.object({
   kind: dealKindSchema,
   mediaId: idSchema.nullable().default(null),
   isListed: z.boolean().default(true),
+  /** The sale window of a time-limited deal. */
+  saleStartsAt: instantSchema.nullable().default(null),
+  saleEndsAt: instantSchema.nullable().default(null),
 });
 
 const checkedDealFieldsSchema = dealFieldsSchema
+  .refine(
+    ({ saleStartsAt, saleEndsAt }) => !saleStartsAt || !saleEndsAt || Date.parse(saleEndsAt) > Date.parse(saleStartsAt),
+    { path: ['saleEndsAt'], message: 'saleEndsAt must be after saleStartsAt', params: { rule: 'beforeStart' } },
+  )
   .refine((deal) => deal.originalPrice >= deal.price, {
     path: ['originalPrice'],
     message: 'originalPrice must not be less than price',
@@ -58,7 +65,7 @@ export const dealSchema = dealFieldsSchema.extend({
   merchant: merchantReferenceSchema,
   currency: z.string(),
   stock: z.int(),
-  /** Listed, not past `validTo`, and sold by a merchant with deals enabled. It ignores `stock`. */
+  /** Listed, inside its sale window and validity, and sold by a merchant with deals enabled. It ignores `stock`. */
   isOnSale: z.boolean(),
   createdAt: instantSchema,
 });

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { dealSelectionSchema } from './deals';
+import { scanPaySelectionSchema } from './scanPaySelection';
 
 /** What the buyer chose. Each order type contributes one member. */
-export const orderSelectionSchema = z.discriminatedUnion('type', [dealSelectionSchema]);
+export const orderSelectionSchema = z.discriminatedUnion('type', [dealSelectionSchema, scanPaySelectionSchema]);
 export type OrderSelection = z.output<typeof orderSelectionSchema>;
 
 export type OrderType = OrderSelection['type'];

@@ -3,6 +3,8 @@ import { createPageSchema, idSchema, instantSchema, pageQuerySchema } from './co
 import type { Endpoint } from './endpoint';
 import { merchantReferenceSchema } from './merchants';
 import { orderSelectionSchema, orderTypeSchema } from './orderSelection';
+import { redPacketOptionSchema } from './redPackets';
+import { refundSchema } from './refunds';
 
 export const payMethodSchema = z.enum(['wechat', 'alipay']);
 export type PayMethod = z.infer<typeof payMethodSchema>;
@@ -19,11 +21,17 @@ const orderAmountsSchema = z.object({
   subtotal: z.int(),
   deliveryFee: z.int(),
   discount: z.int(),
+  redPacketId: idSchema.nullable(),
+  /** The part of `discount` that the red packet pays. */
+  redPacketAmount: z.int(),
   total: z.int(),
 });
 export type OrderAmounts = z.infer<typeof orderAmountsSchema>;
 
-const quoteSchema = orderAmountsSchema.extend({ items: z.array(orderItemSchema) });
+const quoteSchema = orderAmountsSchema.extend({
+  items: z.array(orderItemSchema),
+  redPackets: z.array(redPacketOptionSchema),
+});
 export type Quote = z.infer<typeof quoteSchema>;
 
 export const orderSchema = orderAmountsSchema.extend({
@@ -46,7 +54,17 @@ export const orderSchema = orderAmountsSchema.extend({
 });
 export type Order = z.infer<typeof orderSchema>;
 
-const orderRequestSchema = z.intersection(orderSelectionSchema, z.object({ expectedTotal: z.int32() }));
+const orderDetailSchema = orderSchema.extend({ refunds: z.array(refundSchema) });
+export type OrderDetail = z.infer<typeof orderDetailSchema>;
+
+/** Without `redPacketId` the best packet is applied. Null, or a packet that does not apply, gives a quote with none. */
+const quoteRequestSchema = z.intersection(orderSelectionSchema, z.object({ redPacketId: idSchema.nullish() }));
+export type QuoteRequest = z.output<typeof quoteRequestSchema>;
+
+const orderRequestSchema = z.intersection(
+  orderSelectionSchema,
+  z.object({ expectedTotal: z.int32(), redPacketId: idSchema.nullish() }),
+);
 export type OrderRequest = z.output<typeof orderRequestSchema>;
 
 const paymentParametersSchema = z.discriminatedUnion('method', [
@@ -75,7 +93,7 @@ export const orderEndpoints = {
     method: 'post',
     path: '/orders/quote',
     access: 'user',
-    body: orderSelectionSchema,
+    body: quoteRequestSchema,
     response: quoteSchema,
   },
   createOrder: {
@@ -93,7 +111,8 @@ export const orderEndpoints = {
     query: pageQuerySchema.extend({ status: orderStatusSchema.optional() }),
     response: createPageSchema(orderSchema),
   },
-  getOrder: { method: 'get', path: '/orders/:orderId', access: 'user', response: orderSchema },
+  getOrder: { method: 'get', path: '/orders/:orderId', access: 'user', response: orderDetailSchema },
+  cancelOrder: { method: 'post', path: '/orders/:orderId/cancel', access: 'user', response: orderSchema },
   payOrder: {
     method: 'post',
     path: '/orders/:orderId/pay',

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { createPageSchema, dateSchema, idSchema, instantSchema, pageQuerySchema } from './common';
+import { createCodeSchema, createPageSchema, dateSchema, idSchema, instantSchema, pageQuerySchema } from './common';
 import type { Endpoint } from './endpoint';
 import { merchantReferenceSchema } from './merchants';
-import { normalizeCode } from './rules/text';
+import { refundStatusSchema } from './refunds';
 
 export const VOUCHER_CODE_LENGTH = 12;
 
@@ -18,6 +18,8 @@ export const voucherSchema = z.object({
   merchant: merchantReferenceSchema,
   code: z.string(),
   title: z.string(),
+  /** The hall, time and seat of a ticket, or the dates of a stay. */
+  subtitle: z.string().nullable(),
   terms: z.string(),
   /** This voucher's share of the order's total. */
   paidAmount: z.int(),
@@ -27,6 +29,9 @@ export const voucherSchema = z.object({
   expiresAt: instantSchema,
   status: voucherStatusSchema,
   usedAt: instantSchema.nullable(),
+  /** Null for a deal voucher, which is refundable at any time. */
+  refundDeadline: instantSchema.nullable(),
+  refundStatus: refundStatusSchema.nullable(),
   createdAt: instantSchema,
 });
 export type Voucher = z.infer<typeof voucherSchema>;
@@ -37,16 +42,7 @@ const voucherQuerySchema = pageQuerySchema.extend({
 });
 export type VoucherQuery = z.output<typeof voucherQuerySchema>;
 
-export const redemptionSchema = z.object({
-  code: z
-    .string()
-    .max(100)
-    .transform(normalizeCode)
-    .refine((code) => code.length === VOUCHER_CODE_LENGTH, {
-      message: `must have ${VOUCHER_CODE_LENGTH} characters`,
-      params: { rule: 'codeLength', length: VOUCHER_CODE_LENGTH },
-    }),
-});
+export const redemptionSchema = z.object({ code: createCodeSchema(VOUCHER_CODE_LENGTH) });
 
 export const voucherEndpoints = {
   listVouchers: {
@@ -57,6 +53,7 @@ export const voucherEndpoints = {
     response: createPageSchema(voucherSchema),
   },
   getVoucher: { method: 'get', path: '/vouchers/:voucherId', access: 'user', response: voucherSchema },
+  refundVoucher: { method: 'post', path: '/vouchers/:voucherId/refund', access: 'user', response: voucherSchema },
   redeemVoucher: {
     method: 'post',
     path: '/merchants/:merchantId/redemptions',

@@ -1,18 +1,26 @@
-import type { PaymentParameters, PayMethod } from '@tandian/contracts';
+import { type PaymentParameters, type PayMethod, sumAmounts } from '@tandian/contracts';
 import type {
   PaymentGateway,
   PaymentRequest,
   ProviderNotification,
+  RefundRequest,
+  RefundState,
   TradeState,
   VerifiedPayment,
 } from '@tandian/server/gateways/payment/paymentGateway';
 
+import { assertPaymentCurrency } from '@tandian/server/gateways/payment/providerFormats';
+
 export class FakePaymentGateway implements PaymentGateway {
+  readonly refundIntervalSeconds = 0;
   private readonly trades = new Map<string, TradeState>();
+  private readonly refunds = new Map<string, RefundRequest>();
 
   constructor(private readonly method: PayMethod) {}
 
-  async createPayment({ tradeNumber }: PaymentRequest): Promise<PaymentParameters> {
+  async createPayment({ tradeNumber, currency }: PaymentRequest): Promise<PaymentParameters> {
+    assertPaymentCurrency(currency);
+    this.trades.set(tradeNumber, this.trades.get(tradeNumber) ?? { status: 'unpaid' });
     return this.method === 'alipay'
       ? { method: 'alipay', orderString: `out_trade_no=${tradeNumber}&sign=fake` }
       : {
@@ -41,7 +49,7 @@ export class FakePaymentGateway implements PaymentGateway {
   }
 
   async queryPayment(tradeNumber: string): Promise<TradeState> {
-    return this.trades.get(tradeNumber) ?? { status: 'unpaid' };
+    return this.trades.get(tradeNumber) ?? { status: 'absent' };
   }
 
   async closePayment(tradeNumber: string): Promise<void> {
@@ -49,6 +57,25 @@ export class FakePaymentGateway implements PaymentGateway {
       throw new Error(`tradeNumber ${tradeNumber} is paid and cannot be closed`);
     }
     this.trades.set(tradeNumber, { status: 'closed' });
+  }
+
+  /** It trusts `paidAmount`, because the dev database outlives this object's trades. */
+  async requestRefund(request: RefundRequest): Promise<RefundState> {
+    const isRepeat = this.refunds.has(request.refundNumber);
+    if (!isRepeat && this.getRefundedAmount(request.tradeNumber) + request.amount > request.paidAmount) {
+      return { status: 'failed', failureCode: 'AMOUNT_EXCEEDS_PAYMENT' };
+    }
+    this.refunds.set(request.refundNumber, request);
+    return { status: 'succeeded' };
+  }
+
+  async queryRefund({ refundNumber }: RefundRequest): Promise<RefundState | null> {
+    return this.refunds.has(refundNumber) ? { status: 'succeeded' } : null;
+  }
+
+  getRefundedAmount(tradeNumber: string): number {
+    const refunds = [...this.refunds.values()].filter((refund) => refund.tradeNumber === tradeNumber);
+    return sumAmounts(refunds.map((refund) => refund.amount));
   }
 
   /** Acts as the buyer who confirms the payment. */

@@ -1,35 +1,48 @@
 import type { ServerContext } from './infrastructure/context';
 import type { ServerModule } from './infrastructure/serverModule';
 import { createAccountsModule } from './modules/accounts/routes';
+import { createCampaignsModule } from './modules/campaigns/routes';
 import { createCitiesModule } from './modules/cities/routes';
 import { dealOrderHandler } from './modules/deals/orderHandler';
 import { createDealsModule } from './modules/deals/routes';
 import { createMediaModule } from './modules/media/routes';
+import { createMembershipsModule } from './modules/memberships/routes';
 import { createMerchantPageModule } from './modules/merchantPage/routes';
 import { createMerchantsModule } from './modules/merchants/routes';
 import { createModerationModule } from './modules/moderation/routes';
+import { createAdminOrdersModule } from './modules/orders/adminRoutes';
 import type { OrderContext } from './modules/orders/orderTypeHandler';
 import { createOrdersModule } from './modules/orders/routes';
+import { createPromotionsModule } from './modules/promotions/routes';
+import { createRedPacketsModule } from './modules/redPackets/routes';
 import { createReviewsModule } from './modules/reviews/routes';
+import { scanPayOrderHandler } from './modules/scanPay/orderHandler';
+import { createScanPayModule } from './modules/scanPay/routes';
 import { createSearchModule } from './modules/search/routes';
 import { createSystemModule } from './modules/system/routes';
 import { createVouchersModule } from './modules/vouchers/routes';
 
 export function createOrderContext(context: ServerContext): OrderContext {
-  return { ...context, orderTypeHandlers: { deal: dealOrderHandler } };
+  return { ...context, orderTypeHandlers: { deal: dealOrderHandler, scan_pay: scanPayOrderHandler } };
 }
 
 export function createModules(context: OrderContext): ServerModule[] {
   return [
     createAccountsModule(context),
+    createCampaignsModule(context),
     createCitiesModule(context),
     createDealsModule(context),
     createMediaModule(context),
+    createMembershipsModule(context),
     createMerchantPageModule(context),
     createMerchantsModule(context),
     createModerationModule(context),
+    createAdminOrdersModule(context),
     createOrdersModule(context),
+    createPromotionsModule(context),
+    createRedPacketsModule(context),
     createReviewsModule(context),
+    createScanPayModule(context),
     createSearchModule(context),
     createSystemModule(context),
     createVouchersModule(context),

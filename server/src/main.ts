@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from './createServer';
 import { createFileMediaStorage, mediaSettingsSchema } from './gateways/mediaStorage/fileMediaStorage';
+import { createPaymentGateways } from './gateways/payment/createPaymentGateways';
 import { createSocketPushGateway } from './gateways/push/socketPushGateway';
 import { createHttpSmsGateway, smsSettingsSchema } from './gateways/sms/httpSmsGateway';
 import { createPmtilesSource, tileSettingsSchema } from './gateways/tiles/pmtilesSource';
@@ -19,6 +20,8 @@ const settingsSchema = serverSettingsSchema.extend({
 
 async function main(): Promise<void> {
   const settings = parseSettings(settingsSchema, process.env);
+  const config = toServerConfig(settings);
+  const payments = createPaymentGateways(process.env, config.publicUrl, systemClock);
   const logger = createLogger(settings.LOG_LEVEL);
   const pool = await connectDatabase(settings.DATABASE_URL, logger);
   await migrateDatabase(pool, logger);
@@ -27,10 +30,10 @@ async function main(): Promise<void> {
     pool,
     logger,
     clock: systemClock,
-    config: toServerConfig(settings),
+    config,
     gateways: {
       sms: createHttpSmsGateway(settings),
-      payments: {},
+      payments,
       tiles: await createPmtilesSource(settings.TILE_DIRECTORY),
       push: createSocketPushGateway(),
       mediaStorage: createFileMediaStorage(settings.MEDIA_DIRECTORY),

@@ -5,10 +5,10 @@ export function postOrder(user, body, idempotencyKey = randomUUID()) {
   return user.post('/orders', body).set('Idempotency-Key', idempotencyKey);
 }
 
-/** Creates an unpaid order of any type, at its quoted total. */
+/** Creates an unpaid order of any type, at its quoted total and with the quoted red packet. */
 export async function createOrder(user, selection) {
-  const { total } = await readBody(user.post('/orders/quote', selection));
-  return readBody(postOrder(user, { ...selection, expectedTotal: total }));
+  const { total, redPacketId } = await readBody(user.post('/orders/quote', selection));
+  return readBody(postOrder(user, { ...selection, redPacketId, expectedTotal: total }));
 }
 
 export function fetchOrder(user, orderId) {

@@ -7,9 +7,13 @@ import type { ServerModule } from './serverModule';
 
 const JOB_CONCURRENCY = 4;
 
-/** Inside a transaction, the job exists only if that transaction commits. */
+/** Inside a transaction, the job exists only if that transaction commits. It replaces an identical waiting job. */
 export async function enqueueJob(database: Database, name: string, payload: object): Promise<void> {
-  await executeStatement(database, sql`SELECT graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json)`);
+  const payloadJson = JSON.stringify(payload);
+  await executeStatement(
+    database,
+    sql`SELECT graphile_worker.add_job(${name}, ${payloadJson}::json, job_key => ${name + payloadJson})`,
+  );
 }
 
 export function createWorkerLogger(logger: Logger): WorkerLogger {

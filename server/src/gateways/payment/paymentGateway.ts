@@ -1,5 +1,7 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { PaymentParameters, PayMethod } from '@tandian/contracts';
+import { ApiError } from '../../infrastructure/apiError';
+import type { Clock } from '../../infrastructure/clock';
 
 export interface PaymentRequest {
   tradeNumber: string;
@@ -17,7 +19,30 @@ export interface VerifiedPayment {
   currency: string;
 }
 
-export type TradeState = { status: 'paid'; payment: VerifiedPayment } | { status: 'unpaid' | 'closed' };
+/** Alipay creates a trade only when the buyer confirms, so an `absent` one stays payable until its deadline. */
+export type TradeState = { status: 'paid'; payment: VerifiedPayment } | { status: 'absent' | 'unpaid' | 'closed' };
+
+export interface RefundRequest {
+  tradeNumber: string;
+  /** One number refunds once, however often it is sent. */
+  refundNumber: string;
+  amount: number;
+  /** The trade's whole amount. */
+  paidAmount: number;
+  currency: string;
+}
+
+export type RefundState = { status: 'pending' | 'succeeded' } | { status: 'failed'; failureCode: string };
+
+/** The one failure after which a retry needs a new refund number. */
+export const CLOSED_REFUND_CODE = 'CLOSED';
+
+export interface GatewayOptions {
+  baseUrl: string;
+  notificationUrl: string;
+  timeoutMs: number;
+  clock: Clock;
+}
 
 export interface ProviderNotification {
   headers: IncomingHttpHeaders;
@@ -32,6 +57,11 @@ export interface PaymentGateway {
   buildAcknowledgement(isAccepted: boolean): { status: number; body: string | object };
   queryPayment(tradeNumber: string): Promise<TradeState>;
   closePayment(tradeNumber: string): Promise<void>;
+  requestRefund(request: RefundRequest): Promise<RefundState>;
+  /** Null when the provider reports no such refund, so the request can be sent again. */
+  queryRefund(request: RefundRequest): Promise<RefundState | null>;
+  /** The provider's minimum interval between refunds of one trade. */
+  refundIntervalSeconds: number;
 }
 
 /** A method that the operator has not configured is absent. */
@@ -39,4 +69,12 @@ export type PaymentGateways = Partial<Record<PayMethod, PaymentGateway>>;
 
 export function getNotificationPath(method: PayMethod): string {
   return `/payments/${method}/notifications`;
+}
+
+export function getPaymentGateway(gateways: PaymentGateways, method: PayMethod): PaymentGateway {
+  const gateway = gateways[method];
+  if (!gateway) {
+    throw new ApiError('payment_method_unavailable', `method ${method} is not configured`);
+  }
+  return gateway;
 }

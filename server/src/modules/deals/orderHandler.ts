@@ -27,7 +27,17 @@ export const dealOrderHandler: OrderTypeHandler<'deal', DealOrderDetails> = {
       deliveryFee: 0,
       merchantDiscount: 0,
       unitPrices: Array.from({ length: quantity }, () => price),
-      details: { dealId, title, terms, validFrom, validTo, expiresAt, perUserLimit },
+      details: {
+        subtitle: null,
+        refundDeadline: null,
+        dealId,
+        title,
+        terms,
+        validFrom,
+        validTo,
+        expiresAt,
+        perUserLimit,
+      },
     };
   },
 

@@ -34,6 +34,25 @@ export function selectDealsOnSale(database: Database, merchantId: string, now: D
   );
 }
 
+/** In the order of `dealIds`. */
+export function selectDealsByIds(database: Database, dealIds: string[], now: Date): Promise<DealRow[]> {
+  return queryRows(
+    database,
+    sql`${buildSelection(now)} WHERE deals.id = ANY (${dealIds}) ORDER BY array_position(${dealIds}, deals.id)`,
+  );
+}
+
+/** Listed deals whose sale window has not ended, and whose title or merchant name contains `text`. */
+export function selectTimeLimitedDeals(database: Database, text: string, now: Date): Promise<DealRow[]> {
+  return queryRows(
+    database,
+    sql`
+    ${buildSelection(now)} WHERE is_listed AND sale_ends_at > ${now}
+      AND strpos(lower(concat_ws(' ', title, merchants.name, name_en)), lower(${text})) > 0
+    ORDER BY sale_ends_at, deals.id LIMIT ${MAX_PAGE_SIZE}`,
+  );
+}
+
 export function selectMerchantDeals(
   database: Database,
   merchantId: string,
@@ -41,6 +60,10 @@ export function selectMerchantDeals(
   now: Date,
 ): Promise<Page<DealRow>> {
   return queryPage(database, sql`${buildSelection(now)} WHERE merchant_id = ${merchantId}`, page);
+}
+
+function listSaleWindow({ saleStartsAt, saleEndsAt }: Pick<Deal, 'saleStartsAt' | 'saleEndsAt'>): Sql {
+  return sql`${saleStartsAt && new Date(saleStartsAt)}, ${saleEndsAt && new Date(saleEndsAt)}`;
 }
 
 export function insertDeal(
@@ -53,10 +76,10 @@ export function insertDeal(
     database,
     sql`
     INSERT INTO deals (merchant_id, title, price, original_price, stock, per_user_limit, valid_from, valid_to,
-      expires_at, terms, kind, media_id, is_listed, created_at)
+      expires_at, terms, kind, media_id, is_listed, sale_starts_at, sale_ends_at, created_at)
     VALUES (${merchantId}, ${deal.title}, ${deal.price}, ${deal.originalPrice}, ${deal.stock}, ${deal.perUserLimit},
       ${deal.validFrom}, ${deal.validTo}, ${deal.expiresAt}, ${deal.terms}, ${deal.kind}, ${deal.mediaId},
-      ${deal.isListed}, ${now})
+      ${deal.isListed}, ${listSaleWindow(deal)}, ${now})
     RETURNING id`,
   );
 }
@@ -73,7 +96,8 @@ export async function updateDealRow(
     UPDATE deals SET title = ${deal.title}, price = ${deal.price}, original_price = ${deal.originalPrice},
       stock = stock + ${deal.stockDelta}, per_user_limit = ${deal.perUserLimit}, valid_from = ${deal.validFrom},
       valid_to = ${deal.validTo}, expires_at = ${deal.expiresAt}, terms = ${deal.terms}, kind = ${deal.kind},
-      media_id = ${deal.mediaId}, is_listed = ${deal.isListed}
+      media_id = ${deal.mediaId}, is_listed = ${deal.isListed},
+      (sale_starts_at, sale_ends_at) = (${listSaleWindow(deal)})
     WHERE id = ${dealId} AND stock + ${deal.stockDelta} BETWEEN 0 AND ${MAX_DEAL_STOCK}`,
   );
   return rowCount === 1;

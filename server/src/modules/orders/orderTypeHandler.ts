@@ -29,14 +29,9 @@ export interface OrderTransaction {
 }
 
 /** Everything that differs between order types. `orders` owns the lifecycle and calls these steps. */
-export interface OrderTypeHandler<Type extends OrderType = OrderType, Details = unknown> {
+interface LifecycleSteps<Selection, Details> {
   /** Prices the selection, or throws when it cannot be bought. It writes nothing. */
-  buildQuote(
-    database: Database,
-    buyer: Actor,
-    selection: Extract<OrderSelection, { type: Type }>,
-    now: Date,
-  ): Promise<OrderDraft<Details>>;
+  buildQuote(database: Database, buyer: Actor, selection: Selection, now: Date): Promise<OrderDraft<Details>>;
   /** Runs when the order is created. */
   reserveInventory(transaction: OrderTransaction, order: OrderRow<Details>): Promise<void>;
   /** Runs once, when the order is paid. */
@@ -47,6 +42,11 @@ export interface OrderTypeHandler<Type extends OrderType = OrderType, Details = 
   releaseInventory(transaction: OrderTransaction, order: OrderRow<Details>, unitIndexes: number[]): Promise<void>;
 }
 
+export type OrderTypeHandler<Type extends OrderType, Details = unknown> = LifecycleSteps<
+  Extract<OrderSelection, { type: Type }>,
+  Details
+>;
+
 export interface OrderContext extends ServerContext {
-  orderTypeHandlers: Record<OrderType, OrderTypeHandler>;
+  orderTypeHandlers: Record<OrderType, LifecycleSteps<OrderSelection, unknown>>;
 }

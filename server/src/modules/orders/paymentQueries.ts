@@ -1,19 +1,11 @@
-import type { PayMethod } from '@tandian/contracts';
+import type { PaymentAttempt, PayMethod } from '@tandian/contracts';
 import sql from 'sql-template-tag';
 import { type Database, executeStatement, queryOptionalRow, queryRow, queryRows } from '../../infrastructure/database';
 import type { OrderRow } from './orderTypeHandler';
 
-export interface PaymentAttemptRow {
-  tradeNumber: string;
-  orderId: string;
-  method: PayMethod;
-  amount: number;
-  currency: string;
-  status: 'open' | 'paid' | 'closed';
-  expiresAt: string;
-}
+export type PaymentAttemptRow = PaymentAttempt & { orderId: string; isAbandoned: boolean; expiresAt: string };
 
-/** Returns the order's open attempt for `method`, which is created if absent. */
+/** Returns the order's current attempt, which is created with `method` if there is none. */
 export function upsertOpenAttempt(
   database: Database,
   order: OrderRow,
@@ -25,7 +17,7 @@ export function upsertOpenAttempt(
     sql`
     INSERT INTO payment_attempts (order_id, method, amount, currency, created_at, expires_at)
     VALUES (${order.id}, ${method}, ${order.total}, ${order.currency}, ${now}, ${order.expiresAt})
-    ON CONFLICT (order_id, method) WHERE status = 'open' DO UPDATE SET method = excluded.method
+    ON CONFLICT (order_id) WHERE status = 'open' AND NOT is_abandoned DO UPDATE SET order_id = excluded.order_id
     RETURNING *`,
   );
 }
@@ -34,8 +26,42 @@ export function selectAttempt(database: Database, tradeNumber: string): Promise<
   return queryOptionalRow(database, sql`SELECT * FROM payment_attempts WHERE trade_number = ${tradeNumber}`);
 }
 
-export function selectOpenAttempts(database: Database): Promise<PaymentAttemptRow[]> {
-  return queryRows(database, sql`SELECT * FROM payment_attempts WHERE status = 'open'`);
+export function selectOrderAttempts(database: Database, orderId: string): Promise<PaymentAttemptRow[]> {
+  return queryRows(database, sql`SELECT * FROM payment_attempts WHERE order_id = ${orderId} ORDER BY created_at`);
+}
+
+/** The attempt whose money bought a paid order. */
+export function selectAcceptedAttempt(database: Database, order: OrderRow): Promise<PaymentAttemptRow> {
+  return queryRow(
+    database,
+    sql`SELECT * FROM payment_attempts WHERE order_id = ${order.id} AND pay_ref = ${order.payRef}`,
+  );
+}
+
+/** Abandons the order's current attempt unless it uses `keptMethod`. */
+export function markAttemptAbandoned(
+  database: Database,
+  orderId: string,
+  keptMethod?: PayMethod,
+): Promise<PaymentAttemptRow | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`
+    UPDATE payment_attempts SET is_abandoned = true
+    WHERE order_id = ${orderId} AND status = 'open' AND NOT is_abandoned AND method IS DISTINCT FROM ${keptMethod}
+    RETURNING *`,
+  );
+}
+
+/** An attempt is due on every run until its deadline. After that, the interval grows to one hour. */
+export function claimDueAttempts(database: Database, now: Date): Promise<{ tradeNumber: string }[]> {
+  return queryRows(
+    database,
+    sql`
+    UPDATE payment_attempts SET next_query_at =
+      ${now}::timestamptz + least((${now} - expires_at) / 4, interval '1 hour')
+    WHERE status = 'open' AND next_query_at <= ${now} RETURNING trade_number`,
+  );
 }
 
 /** Returns false when the payment was already recorded. */

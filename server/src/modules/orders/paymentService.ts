@@ -1,29 +1,22 @@
-import { addMinutes, allocateAmount, hasPassed, type PaymentParameters, type PayMethod } from '@tandian/contracts';
-import type { PaymentGateway, VerifiedPayment } from '../../gateways/payment/paymentGateway';
+import { addMinutes, hasPassed, type PaymentParameters, type PayMethod } from '@tandian/contracts';
+import { getPaymentGateway, type VerifiedPayment } from '../../gateways/payment/paymentGateway';
 import { ApiError } from '../../infrastructure/apiError';
+import { enqueueJob } from '../../infrastructure/jobs';
 import type { OrderContext } from './orderTypeHandler';
 import {
+  claimDueAttempts,
   markAttemptClosed,
   markAttemptPaid,
-  type PaymentAttemptRow,
   selectAttempt,
-  selectOpenAttempts,
   upsertOpenAttempt,
 } from './paymentQueries';
 import { markOrderPaid } from './queries';
-import { getOwnOrder, runWithLockedOrder } from './service';
+import { returnPayment } from './refundService';
+import { abandonAttempt, getOwnOrder, runWithLockedOrder } from './service';
 import { insertOrderUnits } from './unitQueries';
 
 /** WeChat Pay extends a shorter deadline, which would let a payment outlive its reservation. */
 const MIN_REMAINING_MINUTES = 1;
-
-export function getPaymentGateway(context: OrderContext, method: PayMethod): PaymentGateway {
-  const gateway = context.gateways.payments[method];
-  if (!gateway) {
-    throw new ApiError('payment_method_unavailable', `method ${method} is not configured`);
-  }
-  return gateway;
-}
 
 export async function startPayment(
   context: OrderContext,
@@ -32,11 +25,12 @@ export async function startPayment(
   method: PayMethod,
 ): Promise<PaymentParameters> {
   const { title } = await getOwnOrder(context.pool, userId, orderId);
-  const gateway = getPaymentGateway(context, method);
-  const attempt = await runWithLockedOrder(context, orderId, ({ client, now }, order) => {
+  const gateway = getPaymentGateway(context.gateways.payments, method);
+  const attempt = await runWithLockedOrder(context, orderId, async ({ client, now }, order) => {
     if (order.status !== 'created' || hasPassed(addMinutes(order.expiresAt, -MIN_REMAINING_MINUTES), now)) {
       throw new ApiError('order_not_payable', `the order is ${order.status}, with payment deadline ${order.expiresAt}`);
     }
+    await abandonAttempt(client, orderId, method);
     return upsertOpenAttempt(client, order, method, now);
   });
   try {
@@ -57,30 +51,46 @@ export async function recordPayment(context: OrderContext, method: PayMethod, pa
   await runWithLockedOrder(context, attempt.orderId, async (transaction, order) => {
     const { client, now } = transaction;
     const isNewPayment = await markAttemptPaid(client, tradeNumber, payRef);
-    if (isNewPayment && order.status === 'created' && !hasPassed(order.expiresAt, now)) {
-      const paidOrder = await markOrderPaid(client, order.id, { method, payRef }, now);
-      await insertOrderUnits(client, paidOrder, allocateAmount(order.total, order.unitPrices));
-      await context.orderTypeHandlers[order.type].fulfillOrder(transaction, paidOrder);
+    if (!isNewPayment) {
+      return;
     }
+    if (order.status !== 'created' || hasPassed(order.expiresAt, now)) {
+      await returnPayment(context, transaction, order, attempt);
+      return;
+    }
+    const paidOrder = await markOrderPaid(client, order.id, { method, payRef }, now);
+    await abandonAttempt(client, order.id);
+    await insertOrderUnits(client, paidOrder);
+    await context.orderTypeHandlers[order.type].fulfillOrder(transaction, paidOrder);
   });
 }
 
-async function reconcileAttempt(context: OrderContext, attempt: PaymentAttemptRow): Promise<void> {
-  const gateway = getPaymentGateway(context, attempt.method);
-  const trade = await gateway.queryPayment(attempt.tradeNumber);
-  if (trade.status === 'paid') {
-    await recordPayment(context, attempt.method, trade.payment);
-  } else if (hasPassed(attempt.expiresAt, context.clock.now())) {
-    await gateway.closePayment(attempt.tradeNumber);
-    await markAttemptClosed(context.pool, attempt.tradeNumber);
+/** Records the attempt's payment, or closes an attempt that must no longer be paid. After a failure it stays open. */
+export async function reconcileAttempt(context: OrderContext, tradeNumber: string): Promise<void> {
+  const attempt = await selectAttempt(context.pool, tradeNumber);
+  if (attempt?.status !== 'open') {
+    return;
+  }
+  const isOverdue = hasPassed(attempt.expiresAt, context.clock.now());
+  try {
+    const gateway = getPaymentGateway(context.gateways.payments, attempt.method);
+    const trade = await gateway.queryPayment(tradeNumber);
+    if (trade.status === 'paid') {
+      await recordPayment(context, attempt.method, trade.payment);
+    } else if (trade.status === 'unpaid' && (isOverdue || attempt.isAbandoned)) {
+      await gateway.closePayment(tradeNumber);
+      await markAttemptClosed(context.pool, tradeNumber);
+    } else if (trade.status === 'closed' || isOverdue) {
+      await markAttemptClosed(context.pool, tradeNumber);
+    }
+  } catch (error) {
+    context.logger.warn({ err: error, orderId: attempt.orderId }, 'payment reconciliation failed');
   }
 }
 
-/** Queries every open attempt, because notifications can be lost. A failed query is repeated on the next run. */
-export async function reconcileOpenAttempts(context: OrderContext): Promise<void> {
-  for (const attempt of await selectOpenAttempts(context.pool)) {
-    await reconcileAttempt(context, attempt).catch((error: unknown) =>
-      context.logger.warn({ err: error, orderId: attempt.orderId }, 'payment reconciliation failed'),
-    );
+/** Notifications can be lost, so every open attempt is also queried. */
+export async function enqueueDueAttempts(context: OrderContext): Promise<void> {
+  for (const payload of await claimDueAttempts(context.pool, context.clock.now())) {
+    await enqueueJob(context.pool, 'reconcileAttempt', payload);
   }
 }

@@ -12,7 +12,7 @@ import { queryPage } from '../../infrastructure/pagination';
 import { buildMerchantReference } from '../merchants/queries';
 import type { OrderDraft, OrderRow } from './orderTypeHandler';
 
-const ORDER_COLUMNS = sql`orders.*, ${buildMerchantReference(sql`orders.merchant_id`)} AS merchant`;
+export const ORDER_COLUMNS = sql`orders.*, ${buildMerchantReference(sql`orders.merchant_id`)} AS merchant`;
 
 type NewOrder = OrderDraft &
   OrderAmounts &
@@ -23,10 +23,12 @@ export function insertOrder(database: Database, order: NewOrder, now: Date): Pro
     database,
     sql`
     INSERT INTO orders (user_id, merchant_id, type, title, items, details, unit_prices, currency, subtotal,
-      delivery_fee, discount, total, idempotency_key, request_hash, created_at, expires_at)
+      delivery_fee, discount, red_packet_id, red_packet_amount, total, idempotency_key, request_hash, created_at,
+      expires_at)
     VALUES (${order.userId}, ${order.merchantId}, ${order.type}, ${order.title}, ${toJsonb(order.items)},
       ${toJsonb(order.details)}, ${order.unitPrices}, ${order.currency}, ${order.subtotal}, ${order.deliveryFee},
-      ${order.discount}, ${order.total}, ${order.idempotencyKey}, ${order.requestHash}, ${now}, ${order.expiresAt})
+      ${order.discount}, ${order.redPacketId}, ${order.redPacketAmount}, ${order.total},
+      ${order.idempotencyKey}, ${order.requestHash}, ${now}, ${order.expiresAt})
     RETURNING ${ORDER_COLUMNS}`,
   );
 }
@@ -50,6 +52,30 @@ export function selectUserOrders(
     database,
     sql`SELECT ${ORDER_COLUMNS} FROM orders WHERE user_id = ${userId} ${statusCondition}`,
     query,
+  );
+}
+
+export function selectOrdersByPhone(database: Database, phone: string, page: PageQuery): Promise<Page<OrderRow>> {
+  return queryPage(
+    database,
+    sql`SELECT ${ORDER_COLUMNS} FROM orders WHERE user_id = (SELECT id FROM users WHERE phone = ${phone})`,
+    page,
+  );
+}
+
+/** Matches `orderId`, and every order with an attempt whose payRef or trade number is `reference`. */
+export function selectOrdersByReference(
+  database: Database,
+  orderId: string | undefined,
+  reference: string,
+  page: PageQuery,
+): Promise<Page<OrderRow>> {
+  return queryPage(
+    database,
+    sql`
+    SELECT ${ORDER_COLUMNS} FROM orders WHERE id = ANY (${orderId}::uuid || ARRAY(
+      SELECT order_id FROM payment_attempts WHERE pay_ref = ${reference} OR trade_number = ${reference}))`,
+    page,
   );
 }
 

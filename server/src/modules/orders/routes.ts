@@ -1,18 +1,20 @@
 import { orderEndpoints, type PayMethod, payMethodSchema } from '@tandian/contracts';
 import express from 'express';
-import { getNotificationPath } from '../../gateways/payment/paymentGateway';
+import { z } from 'zod';
+import { getNotificationPath, getPaymentGateway } from '../../gateways/payment/paymentGateway';
 import { type ApiRouter, registerEndpoint } from '../../infrastructure/http/registerEndpoint';
 import type { ServerModule } from '../../infrastructure/serverModule';
 import { createOrder, quoteOrder } from './checkoutService';
 import type { OrderContext } from './orderTypeHandler';
-import { getPaymentGateway, reconcileOpenAttempts, recordPayment, startPayment } from './paymentService';
+import { enqueueDueAttempts, reconcileAttempt, recordPayment, startPayment } from './paymentService';
 import { selectUserOrders } from './queries';
-import { expireUnpaidOrders, getOwnOrder } from './service';
+import { enqueueDueRefunds, processRefund } from './refundService';
+import { cancelOwnOrder, expireUnpaidOrders, getOrderDetail } from './service';
 
 function registerNotificationRoute(api: ApiRouter, context: OrderContext, method: PayMethod): void {
-  const gateway = getPaymentGateway(context, method);
   // The provider signs the raw body.
   api.rawRouter.post(getNotificationPath(method), express.raw({ type: () => true }), async (request, response) => {
+    const gateway = getPaymentGateway(context.gateways.payments, method);
     let isAccepted = true;
     try {
       const payment = gateway.verifyNotification({ headers: request.headers, rawBody: String(request.body) });
@@ -41,15 +43,24 @@ export function createOrdersModule(context: OrderContext): ServerModule {
         selectUserOrders(context.pool, actor.id, query),
       );
       registerEndpoint(api, orderEndpoints.getOrder, ({ actor, params }) =>
-        getOwnOrder(context.pool, actor.id, params.orderId),
+        getOrderDetail(context, actor.id, params.orderId),
       );
       registerEndpoint(api, orderEndpoints.payOrder, ({ actor, params, body }) =>
         startPayment(context, actor.id, params.orderId, body.method),
       );
+      registerEndpoint(api, orderEndpoints.cancelOrder, ({ actor, params }) =>
+        cancelOwnOrder(context, actor.id, params.orderId),
+      );
       payMethods.forEach((method) => registerNotificationRoute(api, context, method));
     },
+    jobs: {
+      reconcileAttempt: (payload) =>
+        reconcileAttempt(context, z.object({ tradeNumber: z.string() }).parse(payload).tradeNumber),
+      processRefund: (payload) => processRefund(context, z.object({ refundId: z.string() }).parse(payload).refundId),
+    },
     minuteTasks: {
-      reconcileOpenAttempts: () => reconcileOpenAttempts(context),
+      enqueueDueAttempts: () => enqueueDueAttempts(context),
+      enqueueDueRefunds: () => enqueueDueRefunds(context),
       expireUnpaidOrders: () => expireUnpaidOrders(context),
     },
   };

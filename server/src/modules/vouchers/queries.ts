@@ -5,7 +5,10 @@ import { queryPage } from '../../infrastructure/pagination';
 import { buildMerchantReference } from '../merchants/queries';
 import type { OrderRow } from '../orders/orderTypeHandler';
 
-export type VoucherContent = Pick<Voucher, 'dealId' | 'title' | 'terms' | 'validFrom' | 'validTo' | 'expiresAt'>;
+export type VoucherContent = Pick<
+  Voucher,
+  'dealId' | 'title' | 'subtitle' | 'refundDeadline' | 'terms' | 'validFrom' | 'validTo' | 'expiresAt'
+>;
 
 /** A voucher reads as expired from its deadline, before the periodic task stores that status. */
 function buildStatus(now: Date): Sql {
@@ -17,6 +20,9 @@ function buildSelection(now: Date): Sql {
   return sql`
     SELECT vouchers.id, order_id, unit_index, deal_id, code, vouchers.title, terms, valid_from, valid_to,
       vouchers.expires_at, used_at, vouchers.created_at, ${buildStatus(now)} AS status, paid_amount, currency,
+      subtitle, refund_deadline,
+      (SELECT status FROM refunds
+        WHERE refunds.order_id = vouchers.order_id AND vouchers.unit_index = ANY (unit_indexes)) AS refund_status,
       cardinality(unit_prices) AS unit_count, ${buildMerchantReference(sql`vouchers.merchant_id`)} AS merchant
     FROM vouchers JOIN order_units USING (order_id, unit_index) JOIN orders ON orders.id = order_id`;
 }
@@ -91,13 +97,15 @@ export async function insertVouchers(
     voucher.validFrom,
     voucher.validTo,
     voucher.expiresAt,
+    voucher.subtitle,
+    voucher.refundDeadline,
     now,
   ]);
   await executeStatement(
     database,
     sql`
     INSERT INTO vouchers (order_id, unit_index, user_id, merchant_id, deal_id, code, title, terms, valid_from,
-      valid_to, expires_at, created_at)
+      valid_to, expires_at, subtitle, refund_deadline, created_at)
     VALUES ${bulk(rows)}`,
   );
 }
@@ -128,5 +136,25 @@ export async function markVouchersRevoked(
     sql`
     UPDATE vouchers SET status = CASE WHEN expires_at <= ${now} THEN 'expired' ELSE 'refunded' END
     WHERE order_id = ${orderId} AND unit_index = ANY (${unitIndexes}) AND status = 'unused'`,
+  );
+}
+
+export function selectOrdersWithOverdueVouchers(database: Database, now: Date): Promise<{ orderId: string }[]> {
+  return queryRows(
+    database,
+    sql`SELECT DISTINCT order_id FROM vouchers WHERE status = 'unused' AND expires_at <= ${now}`,
+  );
+}
+
+export function markVouchersExpired(
+  database: Database,
+  orderId: string,
+  now: Date,
+): Promise<Pick<Voucher, 'unitIndex' | 'dealId'>[]> {
+  return queryRows(
+    database,
+    sql`
+    UPDATE vouchers SET status = 'expired' WHERE order_id = ${orderId} AND status = 'unused' AND expires_at <= ${now}
+    RETURNING unit_index, deal_id`,
   );
 }

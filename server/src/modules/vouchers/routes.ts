@@ -3,6 +3,7 @@ import { registerEndpoint } from '../../infrastructure/http/registerEndpoint';
 import type { ServerModule } from '../../infrastructure/serverModule';
 import type { OrderContext } from '../orders/orderTypeHandler';
 import { selectUserVouchers } from './queries';
+import { expireVouchers, refundVoucher } from './refundService';
 import { getOwnVoucher, redeemVoucher } from './service';
 
 export function createVouchersModule(context: OrderContext): ServerModule {
@@ -14,9 +15,13 @@ export function createVouchersModule(context: OrderContext): ServerModule {
       registerEndpoint(api, voucherEndpoints.getVoucher, ({ actor, params }) =>
         getOwnVoucher(context, actor.id, params.voucherId),
       );
+      registerEndpoint(api, voucherEndpoints.refundVoucher, ({ actor, params }) =>
+        refundVoucher(context, actor.id, params.voucherId),
+      );
       registerEndpoint(api, voucherEndpoints.redeemVoucher, ({ actor, params, body }) =>
         redeemVoucher(context, actor.id, params.merchantId, body.code),
       );
     },
+    minuteTasks: { expireVouchers: () => expireVouchers(context) },
   };
 }
