@@ -22,6 +22,7 @@ export * from './refunds';
 export * from './reviews';
 export * from './rules/dateFormat';
 export * from './rules/geo';
+export * from './rules/mapGeometry';
 export * from './rules/money';
 export * from './rules/openingHours';
 export * from './rules/scanDiscount';

@@ -20,6 +20,7 @@ import { scanPayOrderHandler } from './modules/scanPay/orderHandler';
 import { createScanPayModule } from './modules/scanPay/routes';
 import { createSearchModule } from './modules/search/routes';
 import { createSystemModule } from './modules/system/routes';
+import { createTilesModule } from './modules/tiles/routes';
 import { createVouchersModule } from './modules/vouchers/routes';
 
 export function createOrderContext(context: ServerContext): OrderContext {
@@ -45,6 +46,7 @@ export function createModules(context: OrderContext): ServerModule[] {
     createScanPayModule(context),
     createSearchModule(context),
     createSystemModule(context),
+    createTilesModule(context),
     createVouchersModule(context),
   ];
 }

@@ -5,6 +5,8 @@ import { common } from './common';
 import { deals } from './deals';
 import { errors } from './errors';
 import { home } from './home';
+import { lifeTools } from './lifeTools';
+import { map } from './map';
 import { me } from './me';
 import { merchant } from './merchant';
 import { merchantConsole } from './merchantConsole';
@@ -27,6 +29,8 @@ export const en = {
   deals,
   errors,
   home,
+  lifeTools,
+  map,
   me,
   merchant,
   merchantConsole,

@@ -6,6 +6,8 @@ import { common } from './common';
 import { deals } from './deals';
 import { errors } from './errors';
 import { home } from './home';
+import { lifeTools } from './lifeTools';
+import { map } from './map';
 import { me } from './me';
 import { merchant } from './merchant';
 import { merchantConsole } from './merchantConsole';
@@ -28,6 +30,8 @@ export const zhCN: Translations = {
   deals,
   errors,
   home,
+  lifeTools,
+  map,
   me,
   merchant,
   merchantConsole,

@@ -32,7 +32,8 @@ function formatOpenMinutes(hours: OpeningHours): string {
     .join(',')}}`;
 }
 
-function toRecord(profile: MerchantProfile) {
+/** The profile and the columns that derive from it, by column name. */
+export function toMerchantRecord(profile: MerchantProfile) {
   const { searchTokens, searchText } = buildSearchColumns(profile);
   return {
     external_id: profile.externalId,
@@ -59,7 +60,7 @@ function toRecord(profile: MerchantProfile) {
 function buildInsert(profiles: MerchantProfile[]): Sql {
   return sql`
     INSERT INTO merchants (${listColumns(PROFILE_COLUMNS)}) SELECT ${listColumns(PROFILE_COLUMNS)}
-    FROM jsonb_populate_recordset(NULL::merchants, ${toJsonb(profiles.map(toRecord))})`;
+    FROM jsonb_populate_recordset(NULL::merchants, ${toJsonb(profiles.map(toMerchantRecord))})`;
 }
 
 export async function insertMerchant(database: Database, profile: MerchantProfile): Promise<string> {

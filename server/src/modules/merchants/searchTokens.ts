@@ -1,65 +1,101 @@
-import { CATEGORY_NAMES, type CategoryId } from '@tandian/contracts';
+import { CATEGORY_NAMES } from '@tandian/contracts';
 import { Converter } from 'opencc-js/t2cn';
 import { pinyin } from 'pinyin-pro';
 import type { MerchantProfile } from './merchantProfile';
 
 const HAN_PATTERN = /\p{Script=Han}/u;
 /** Scripts that are written without spaces between words. */
-const CJK_CHARACTERS = '\\p{Script=Han}\\p{Script=Hiragana}\\p{Script=Katakana}\\p{Script=Hangul}ー';
-const CJK_PATTERN = new RegExp(`[${CJK_CHARACTERS}]`, 'u');
-const TERM_PATTERN = new RegExp(`[${CJK_CHARACTERS}]+|(?:(?![${CJK_CHARACTERS}])[\\p{L}\\p{N}])+`, 'gu');
+const CJK_CHARACTER = '[\\p{Script=Han}\\p{Script=Hiragana}\\p{Script=Katakana}\\p{Script=Hangul}ー]';
+const WORD_CHARACTER = `(?!${CJK_CHARACTER})[\\p{L}\\p{N}]\\p{M}*`;
+/** Includes emoji. Other punctuation separates terms. */
+const SYMBOL_CHARACTER = '[\\p{S}%&@\\\\]';
+const CJK_PATTERN = new RegExp(CJK_CHARACTER, 'u');
+const WORD_PATTERN = new RegExp(WORD_CHARACTER, 'u');
+const TERM_PATTERN = new RegExp(`${CJK_CHARACTER}+|(?:${WORD_CHARACTER})+|${SYMBOL_CHARACTER}`, 'gu');
+
+/** In code points. Stored tokens and query tokens are truncated alike, so a longer word still matches. */
+const MAX_TOKEN_LENGTH = 24;
+const FIELD_SEPARATORS = { name: ':', detail: '.', category: '#' };
 
 const convertToSimplified = Converter({ from: 't', to: 'cn' });
 
-/** Splits text into CJK runs and words. Terms contain only letters and digits, so they are safe in a tsquery. */
+/** Splits text into CJK runs, words and single symbols, without case, width, accents or apostrophes. */
 export function splitSearchTerms(text: string): string[] {
   const unaccented = text
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f]|['’]/g, '')
+    .replace(/[\u0300-\u036f]|['‘’]/g, '')
     .normalize('NFC');
   return convertToSimplified(unaccented.toLowerCase()).match(TERM_PATTERN) ?? [];
 }
 
-export function isCjkTerm(term: string): boolean {
-  return CJK_PATTERN.test(term);
+export function isWord(term: string): boolean {
+  return WORD_PATTERN.test(term);
 }
 
-export function listBigrams(term: string): string[] {
+/** The bigrams of a CJK run. Any other term is its own token. */
+export function listTermTokens(term: string): string[] {
   const characters = Array.from(term);
-  return characters.slice(1).map((character, index) => `${characters[index]}${character}`);
+  return CJK_PATTERN.test(term) && characters.length > 1
+    ? characters.slice(1).map((character, index) => `${characters[index]}${character}`)
+    : [term];
 }
 
-/** 海底捞 gives haidilao, dilao, lao and hdl. */
-function listPinyinTokens(term: string): string[] {
-  const syllables = pinyin(term, { toneType: 'none', type: 'array', v: true, nonZh: 'removed' });
-  const suffixes = syllables.map((_syllable, index) => syllables.slice(index).join(''));
-  return [...suffixes, syllables.map((syllable) => syllable[0]).join('')];
+/** hai, di, lao gives haidilao, dilao and lao, so a prefix query matches from any part, with or without spaces. */
+function listJoinedSuffixes(parts: string[]): string[] {
+  return parts.map((_part, index) => parts.slice(index).join(''));
+}
+
+function listTextTokens(terms: string[]): string[] {
+  return [
+    ...terms.filter((term) => !isWord(term)).flatMap((term) => [...term, ...listTermTokens(term)]),
+    ...listJoinedSuffixes(terms.filter(isWord)),
+  ];
+}
+
+function listSyllables(terms: string[]): string[] {
+  return terms
+    .filter((term) => HAN_PATTERN.test(term))
+    .flatMap((term) => pinyin(term, { toneType: 'none', type: 'array', v: true, nonZh: 'removed' }));
 }
 
 /** The city prefix keeps each posting list of the GIN index inside one city. */
-export function toLexeme(cityId: number, token: string): string {
-  return `'${cityId}_${token}'`;
+export function getLexemePrefix(cityId: number): string {
+  return cityId.toString(36);
 }
 
-export function toCategoryToken(categoryId: CategoryId): string {
-  return `#${categoryId}`;
+/** A quoted lexeme for a tsvector or tsquery literal. */
+export function toLexeme(cityId: number, field: keyof typeof FIELD_SEPARATORS, token: string): string {
+  const escapedToken = Array.from(token).slice(0, MAX_TOKEN_LENGTH).join('').replace(/['\\]/g, '\\$&');
+  return `'${getLexemePrefix(cityId)}${FIELD_SEPARATORS[field]}${escapedToken}'`;
 }
 
 export function buildSearchColumns(profile: MerchantProfile): { searchTokens: string; searchText: string } {
-  const nameTerms = splitSearchTerms(`${profile.name} ${profile.nameEn ?? ''}`);
-  const categoryNames = profile.categoryIds.flatMap((categoryId) => Object.values(CATEGORY_NAMES[categoryId]));
-  const dishNames = profile.dishes.map((dish) => dish.name);
-  const terms = [
-    ...nameTerms,
-    ...splitSearchTerms([...categoryNames, ...profile.tags, ...dishNames, profile.address, profile.district].join(' ')),
+  const { cityId, categoryIds } = profile;
+  const names = [profile.name, profile.nameEn].map((text) => splitSearchTerms(text ?? ''));
+  const details = [
+    ...categoryIds.flatMap((categoryId) => [categoryId, ...Object.values(CATEGORY_NAMES[categoryId])]),
+    ...profile.tags,
+    ...profile.dishes.map((dish) => dish.name),
+    profile.address,
+    profile.district,
+  ].map((text) => splitSearchTerms(text ?? ''));
+
+  const nameTokens = new Set(
+    names.flatMap((terms) => {
+      const syllables = listSyllables(terms);
+      const initials = syllables.map((syllable) => syllable[0]).join('');
+      return [...listTextTokens(terms), ...listJoinedSuffixes(syllables), initials].filter(Boolean);
+    }),
+  );
+  const detailTokens = new Set(
+    details
+      .flatMap((terms) => [...listTextTokens(terms), listSyllables(terms).join('')])
+      .filter((token) => token !== '' && !nameTokens.has(token)),
+  );
+  const lexemes = [
+    ...Array.from(nameTokens, (token) => toLexeme(cityId, 'name', token)),
+    ...Array.from(detailTokens, (token) => toLexeme(cityId, 'detail', token)),
+    ...categoryIds.map((categoryId) => toLexeme(cityId, 'category', categoryId)),
   ];
-  const tokens = new Set([
-    ...terms.flatMap((term) => (isCjkTerm(term) ? [...term, ...listBigrams(term)] : [term])),
-    ...nameTerms.filter((term) => HAN_PATTERN.test(term)).flatMap(listPinyinTokens),
-    ...profile.categoryIds.map(toCategoryToken),
-  ]);
-  return {
-    searchTokens: Array.from(tokens, (token) => toLexeme(profile.cityId, token)).join(' '),
-    searchText: terms.join(' '),
-  };
+  return { searchTokens: lexemes.join(' '), searchText: [...names, ...details].flat().join(' ') };
 }

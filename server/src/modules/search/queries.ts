@@ -1,60 +1,102 @@
-import { type Coordinates, idSchema, type MerchantSummary, type Page, type SearchQuery } from '@tandian/contracts';
+import type { MapCluster, MerchantSummary } from '@tandian/contracts';
 import sql, { join, type Sql } from 'sql-template-tag';
-import { z } from 'zod';
-import { type Database, queryRows } from '../../infrastructure/database';
-import { buildPage, decodeCursor } from '../../infrastructure/pagination';
+import { type Database, queryOptionalRow, queryRows } from '../../infrastructure/database';
 import { buildSummaryColumns } from '../merchants/queries';
-import { isCjkTerm, listBigrams, splitSearchTerms, toCategoryToken, toLexeme } from '../merchants/searchTokens';
+import type { CellSize } from './clusterGrid';
+import {
+  buildMatchCondition,
+  buildProjectedDistance,
+  buildRadiusFilter,
+  type SearchCriteria,
+  toProjectedMeters,
+} from './conditions';
+import type { SortTier } from './sortTiers';
 
-const sortKeySchema = z.tuple([z.number(), idSchema]);
+/** Up to this many merchants in a radius, reading them all is cheaper than scanning the city in sort order. */
+const MAX_RADIUS_SCAN_ROWS = 4000;
+/** With a smaller limit, the planner scans in sort order even for a keyword that nothing matches. */
+const MIN_FETCHED_ROWS = 21;
 
-function buildTermCondition(cityId: number, term: string): Sql {
-  if (!isCjkTerm(term)) {
-    return sql`search_tokens @@ ${`${toLexeme(cityId, term)}:*`}::tsquery`;
-  }
-  const bigrams = listBigrams(term);
-  const lexemes = (bigrams.length > 0 ? bigrams : [term]).map((token) => toLexeme(cityId, token));
-  // Bigrams can match at separate positions, so the whole term is checked again.
-  return sql`search_tokens @@ ${lexemes.join(' & ')}::tsquery AND strpos(search_text, ${term}) > 0`;
+export interface SortPosition {
+  sortKey: number;
+  id: string;
 }
 
-function buildConditions({ cityId, query, categoryId }: SearchQuery): Sql[] {
-  const conditions = [sql`status = 'active'`, sql`city_id = ${cityId}`];
-  if (query) {
-    const terms = splitSearchTerms(query);
-    conditions.push(...(terms.length > 0 ? terms.map((term) => buildTermCondition(cityId, term)) : [sql`false`]));
-  }
-  if (categoryId) {
-    conditions.push(sql`search_tokens @@ ${toLexeme(cityId, toCategoryToken(categoryId))}::tsquery`);
-  }
-  return conditions;
+/** PostgreSQL assumes one selectivity for every circle, so the merchants inside it are counted from the index first. */
+async function chooseRadiusCondition(database: Database, criteria: SearchCriteria, radiusMeters: number): Promise<Sql> {
+  const { cityId, origin } = criteria;
+  const indexedCondition = sql`
+    location <@ circle(project_location(${origin.lat}, ${origin.lng}), ${toProjectedMeters(radiusMeters, origin)})`;
+  const excessRow = await queryOptionalRow(
+    database,
+    sql`
+    SELECT FROM merchants WHERE status = 'active' AND city_id = ${cityId} AND ${indexedCondition}
+    OFFSET ${MAX_RADIUS_SCAN_ROWS} LIMIT 1`,
+  );
+  return excessRow ? buildRadiusFilter(criteria) : indexedCondition;
 }
 
-export async function selectMatchingMerchants(
+export async function selectTierMerchants(
   database: Database,
-  search: SearchQuery,
-  origin: Coordinates,
-  now: Date,
-): Promise<Page<MerchantSummary>> {
-  const conditions = buildConditions(search);
-  const cursorKey = decodeCursor(search.cursor, sortKeySchema);
-  const isNearestFirst = search.sort === 'distance';
-  const sortKey = isNearestFirst ? sql`location <-> project_location(${origin.lat}, ${origin.lng})` : sql`rating_score`;
-  const direction = isNearestFirst ? sql`ASC` : sql`DESC`;
-  if (cursorKey) {
-    conditions.push(sql`(${sortKey}, id) ${isNearestFirst ? sql`>` : sql`<`} (${cursorKey[0]}, ${cursorKey[1]})`);
+  criteria: SearchCriteria,
+  tier: SortTier,
+  { after, rowCount }: { after?: SortPosition; rowCount: number },
+): Promise<(MerchantSummary & SortPosition)[]> {
+  const { origin, radiusMeters, now } = criteria;
+  const { key, keyType, direction, comparison } = {
+    distance: { key: buildProjectedDistance(origin), keyType: sql`float8`, direction: sql`ASC`, comparison: sql`>` },
+    rating: { key: sql`rating_score`, keyType: sql`float8`, direction: sql`DESC`, comparison: sql`<` },
+    spend: { key: sql`avg_spend`, keyType: sql`integer`, direction: sql`ASC`, comparison: sql`>` },
+  }[tier.order];
+  const isNearestFirst = tier.order === 'distance';
+
+  const conditions = [buildMatchCondition(criteria, tier.scope)];
+  if (tier.condition) {
+    conditions.push(tier.condition);
+  }
+  if (after) {
+    conditions.push(sql`(${key}, id) ${comparison} (${after.sortKey}::float8::${keyType}, ${after.id})`);
+  }
+  // Nearest first, the radius only ends the list, so the outer query applies it.
+  if (radiusMeters !== undefined && !isNearestFirst) {
+    conditions.push(await chooseRadiusCondition(database, criteria, radiusMeters));
   }
   // The GiST index orders by distance alone, so ties are fetched whole and sorted by id outside.
-  const rows = await queryRows<MerchantSummary & { sortKey: number }>(
+  return queryRows(
     database,
     sql`
     SELECT ${buildSummaryColumns(now, origin)}, sort_key
     FROM (
-      SELECT id, ${sortKey} AS sort_key FROM merchants WHERE ${join(conditions, ' AND ')}
-      ORDER BY ${isNearestFirst ? sql`sort_key` : sql`sort_key DESC, id DESC`}
-      FETCH FIRST (${search.limit + 1}) ROWS WITH TIES
+      SELECT id, ${key} AS sort_key FROM merchants WHERE ${join(conditions, ' AND ')}
+      ORDER BY ${isNearestFirst ? sql`sort_key` : sql`sort_key ${direction}, id ${direction}`}
+      FETCH FIRST (${Math.max(rowCount, MIN_FETCHED_ROWS)}) ROWS WITH TIES
     ) matches JOIN merchants USING (id) JOIN cities ON cities.id = city_id
-    ORDER BY sort_key ${direction}, merchants.id ${direction} LIMIT ${search.limit + 1}`,
+    WHERE ${buildRadiusFilter(criteria)}
+    ORDER BY sort_key ${direction}, merchants.id ${direction} LIMIT ${rowCount}`,
   );
-  return buildPage(rows, search.limit, (row) => [row.sortKey, row.id]);
+}
+
+/** One cluster for each grid cell that has a match, largest first. */
+export function selectCellClusters(
+  database: Database,
+  criteria: SearchCriteria,
+  cellSize: CellSize,
+): Promise<MapCluster[]> {
+  const condition = sql`${buildMatchCondition(criteria)} AND ${buildRadiusFilter(criteria)}`;
+  return queryRows(
+    database,
+    sql`
+    SELECT count, json_build_object('south', south, 'west', west, 'north', north, 'east', east) AS bounds,
+      CASE WHEN count = 1 THEN (
+        SELECT json_build_object('id', id, 'name', name, 'nameEn', name_en, 'categoryIds', category_ids,
+          'rating', rating)
+        FROM merchants WHERE ${condition} AND lat = south AND lng = west
+      ) END AS merchant
+    FROM (
+      SELECT count(*), min(lat) AS south, min(lng) AS west, max(lat) AS north, max(lng) AS east
+      FROM merchants WHERE ${condition}
+      GROUP BY floor(lat / ${cellSize.latDegrees}), floor(lng / ${cellSize.lngDegrees})
+    ) cells
+    ORDER BY count DESC, south, west`,
+  );
 }

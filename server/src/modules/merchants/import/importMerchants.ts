@@ -1,43 +1,24 @@
-import { readFile } from 'node:fs/promises';
-import { categoryIdSchema, cityIdSchema, createTextSchema, latitudeSchema, longitudeSchema } from '@tandian/contracts';
-import Papa from 'papaparse';
 import type { Pool } from 'pg';
-import { z } from 'zod';
-import { runInTransaction } from '../../../infrastructure/database';
+import { type Database, runInTransaction } from '../../../infrastructure/database';
+import { selectCities } from '../../cities/queries';
 import type { MerchantProfile } from '../merchantProfile';
 import { selectProtectedExternalIds, upsertImportedMerchants } from '../profileQueries';
-import { parseOsmHours } from './parseOsmHours';
+import { type CoordinateSystem, createRowParser } from './createRowParser';
+import { createImportError, type ImportIssue } from './importIssues';
+import { type CsvHeader, readCsvHeader, readCsvRows } from './readCsvRows';
+import { IMPORT_COLUMNS, REQUIRED_COLUMNS } from './recordSchema';
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 500;
 
-const optionalCell = createTextSchema(0, 300)
-  .optional()
-  .transform((text) => text || null);
-const listCell = z
-  .string()
-  .default('')
-  .transform((text) =>
-    text
-      .split(';')
-      .map((item) => item.trim())
-      .filter(Boolean),
-  );
-const numberCell = z.string().trim().min(1).transform(Number);
-
-const recordSchema = z.object({
-  external_id: createTextSchema(1, 100),
-  name: createTextSchema(1, 200),
-  name_en: optionalCell,
-  city_id: numberCell.pipe(cityIdSchema),
-  categories: listCell.pipe(z.array(categoryIdSchema).min(1)),
-  tags: listCell,
-  address: optionalCell,
-  district: optionalCell,
-  latitude: numberCell.pipe(latitudeSchema),
-  longitude: numberCell.pipe(longitudeSchema),
-  phone: optionalCell,
-  opening_hours: optionalCell,
-});
+export interface ImportOptions {
+  /** Runs the whole import, then rolls it back. */
+  dryRun?: boolean;
+  /** A WHATWG encoding label. */
+  encoding?: string;
+  coordinates?: CoordinateSystem;
+  /** Receives the fraction of the file that has been read. */
+  onProgress?: (fraction: number) => void;
+}
 
 export interface ImportReport {
   rowCount: number;
@@ -45,50 +26,65 @@ export interface ImportReport {
   updatedCount: number;
   /** Merchants that are claimed or closed. */
   skippedExternalIds: string[];
+  warnings: ImportIssue[];
 }
 
-function parseRecord(cells: unknown, rowNumber: number): MerchantProfile {
-  const { data: record, error } = recordSchema.safeParse(cells);
-  if (error) {
-    throw new Error(
-      error.issues.map((issue) => `Row ${rowNumber}, column ${String(issue.path[0])}: ${issue.message}`).join('\n'),
-    );
-  }
-  return {
-    externalId: record.external_id,
-    name: record.name,
-    nameEn: record.name_en,
-    cityId: record.city_id,
-    categoryIds: record.categories,
-    tags: record.tags,
-    address: record.address,
-    district: record.district,
-    lat: record.latitude,
-    lng: record.longitude,
-    phone: record.phone,
-    hours: record.opening_hours ? parseOsmHours(record.opening_hours) : null,
-    listedSpend: null,
-    photoMediaIds: [],
-    dishes: [],
+function listHeaderWarnings({ rowNumber, columns }: CsvHeader): ImportIssue[] {
+  return columns
+    .filter((column) => column && !IMPORT_COLUMNS.includes(column))
+    .map((column) => ({ rowNumber, column, message: 'unknown column; ignored' }));
+}
+
+async function writeBatch(database: Database, profiles: MerchantProfile[], report: ImportReport): Promise<void> {
+  const changes = await upsertImportedMerchants(database, profiles);
+  const createdCount = changes.filter((change) => change.isCreated).length;
+  const externalIds = profiles.map((profile) => profile.externalId);
+  report.createdCount += createdCount;
+  report.updatedCount += changes.length - createdCount;
+  report.skippedExternalIds.push(...(await selectProtectedExternalIds(database, externalIds)));
+}
+
+/** Throws, and changes nothing, when any row is invalid. */
+export async function importMerchants(
+  pool: Pool,
+  filePath: string,
+  options: ImportOptions = {},
+): Promise<ImportReport> {
+  const { dryRun = false, encoding = 'utf-8', coordinates = 'wgs84', onProgress } = options;
+  const file = { path: filePath, encoding };
+  const header = await readCsvHeader(file, REQUIRED_COLUMNS);
+  const parseRow = createRowParser(header.columns, await selectCities(pool), coordinates);
+  const report: ImportReport = {
+    rowCount: 0,
+    createdCount: 0,
+    updatedCount: 0,
+    skippedExternalIds: [],
+    warnings: listHeaderWarnings(header),
   };
-}
 
-export async function importMerchants(pool: Pool, filePath: string): Promise<ImportReport> {
-  const { data } = Papa.parse(await readFile(filePath, 'utf8'), { header: true, skipEmptyLines: true });
-  const profiles = data.map((cells, index) => parseRecord(cells, index + 2));
-  const report: ImportReport = { rowCount: profiles.length, createdCount: 0, updatedCount: 0, skippedExternalIds: [] };
   await runInTransaction(pool, async (client) => {
-    for (let offset = 0; offset < profiles.length; offset += BATCH_SIZE) {
-      const batch = profiles.slice(offset, offset + BATCH_SIZE);
-      const changes = await upsertImportedMerchants(client, batch);
-      report.createdCount += changes.filter((change) => change.isCreated).length;
-      report.updatedCount += changes.filter((change) => !change.isCreated).length;
-      report.skippedExternalIds.push(
-        ...(await selectProtectedExternalIds(
-          client,
-          batch.map((profile) => profile.externalId),
-        )),
-      );
+    await client.query('SAVEPOINT before_import');
+    const errors: ImportIssue[] = [];
+    let batch: MerchantProfile[] = [];
+    for await (const row of readCsvRows(file, header, onProgress)) {
+      const { profile, issues } = parseRow(row);
+      report.rowCount += 1;
+      (profile ? report.warnings : errors).push(...issues);
+      // After the first error, the remaining rows are only validated.
+      if (profile && errors.length === 0) {
+        batch.push(profile);
+      }
+      if (batch.length === BATCH_SIZE) {
+        await writeBatch(client, batch, report);
+        batch = [];
+      }
+    }
+    if (errors.length > 0) {
+      throw createImportError(errors);
+    }
+    await writeBatch(client, batch, report);
+    if (dryRun) {
+      await client.query('ROLLBACK TO SAVEPOINT before_import');
     }
   });
   return report;

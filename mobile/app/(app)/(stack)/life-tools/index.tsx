@@ -1,0 +1,1 @@
+export { LifeToolsScreen as default } from '@/components/screens/search/LifeToolsScreen';
