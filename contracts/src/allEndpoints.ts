@@ -1,6 +1,7 @@
 import type { Endpoint } from './endpoint';
 import { accountEndpoints } from './accounts';
 import { adminOrderEndpoints } from './adminOrders';
+import { bookingEndpoints } from './bookings';
 import { campaignEndpoints } from './campaigns';
 import { cityEndpoints } from './cities';
 import { dealEndpoints } from './deals';
@@ -8,8 +9,10 @@ import { membershipEndpoints } from './memberships';
 import { merchantPageEndpoints } from './merchantPage';
 import { merchantEndpoints } from './merchants';
 import { moderationEndpoints } from './moderation';
+import { notificationEndpoints } from './notifications';
 import { orderEndpoints } from './orders';
 import { promotionEndpoints } from './promotions';
+import { queueEndpoints } from './queues';
 import { redPacketEndpoints } from './redPackets';
 import { reviewEndpoints } from './reviews';
 import { scanPayEndpoints } from './scanPay';
@@ -20,6 +23,7 @@ import { voucherEndpoints } from './vouchers';
 const endpointGroups: Record<string, Endpoint>[] = [
   accountEndpoints,
   adminOrderEndpoints,
+  bookingEndpoints,
   campaignEndpoints,
   cityEndpoints,
   dealEndpoints,
@@ -27,8 +31,10 @@ const endpointGroups: Record<string, Endpoint>[] = [
   merchantPageEndpoints,
   merchantEndpoints,
   moderationEndpoints,
+  notificationEndpoints,
   orderEndpoints,
   promotionEndpoints,
+  queueEndpoints,
   redPacketEndpoints,
   reviewEndpoints,
   scanPayEndpoints,

@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './adminOrders';
 export * from './allEndpoints';
+export * from './bookings';
 export * from './campaigns';
 export * from './categories';
 export * from './cities';
@@ -17,6 +18,7 @@ export * from './notifications';
 export * from './orderSelection';
 export * from './orders';
 export * from './promotions';
+export * from './queues';
 export * from './redPackets';
 export * from './refunds';
 export * from './reviews';

@@ -1,6 +1,7 @@
 import type { ServerContext } from './infrastructure/context';
 import type { ServerModule } from './infrastructure/serverModule';
 import { createAccountsModule } from './modules/accounts/routes';
+import { createBookingsModule } from './modules/bookings/routes';
 import { createCampaignsModule } from './modules/campaigns/routes';
 import { createCitiesModule } from './modules/cities/routes';
 import { dealOrderHandler } from './modules/deals/orderHandler';
@@ -10,10 +11,12 @@ import { createMembershipsModule } from './modules/memberships/routes';
 import { createMerchantPageModule } from './modules/merchantPage/routes';
 import { createMerchantsModule } from './modules/merchants/routes';
 import { createModerationModule } from './modules/moderation/routes';
+import { createNotificationsModule } from './modules/notifications/routes';
 import { createAdminOrdersModule } from './modules/orders/adminRoutes';
 import type { OrderContext } from './modules/orders/orderTypeHandler';
 import { createOrdersModule } from './modules/orders/routes';
 import { createPromotionsModule } from './modules/promotions/routes';
+import { createQueuesModule } from './modules/queues/routes';
 import { createRedPacketsModule } from './modules/redPackets/routes';
 import { createReviewsModule } from './modules/reviews/routes';
 import { scanPayOrderHandler } from './modules/scanPay/orderHandler';
@@ -21,6 +24,7 @@ import { createScanPayModule } from './modules/scanPay/routes';
 import { createSearchModule } from './modules/search/routes';
 import { createSystemModule } from './modules/system/routes';
 import { createTilesModule } from './modules/tiles/routes';
+import { createVoucherRemindersModule } from './modules/vouchers/reminderRoutes';
 import { createVouchersModule } from './modules/vouchers/routes';
 
 export function createOrderContext(context: ServerContext): OrderContext {
@@ -30,6 +34,7 @@ export function createOrderContext(context: ServerContext): OrderContext {
 export function createModules(context: OrderContext): ServerModule[] {
   return [
     createAccountsModule(context),
+    createBookingsModule(context),
     createCampaignsModule(context),
     createCitiesModule(context),
     createDealsModule(context),
@@ -38,15 +43,18 @@ export function createModules(context: OrderContext): ServerModule[] {
     createMerchantPageModule(context),
     createMerchantsModule(context),
     createModerationModule(context),
+    createNotificationsModule(context),
     createAdminOrdersModule(context),
     createOrdersModule(context),
     createPromotionsModule(context),
+    createQueuesModule(context),
     createRedPacketsModule(context),
     createReviewsModule(context),
     createScanPayModule(context),
     createSearchModule(context),
     createSystemModule(context),
     createTilesModule(context),
+    createVoucherRemindersModule(context),
     createVouchersModule(context),
   ];
 }

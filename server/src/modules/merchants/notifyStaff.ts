@@ -1,10 +1,11 @@
 import type { PoolClient } from 'pg';
 import sql from 'sql-template-tag';
 import { type Database, queryRows } from '../../infrastructure/database';
+import { publishPushEvents } from '../notifications/pushEvents';
 import type { NewNotification } from '../notifications/queries';
 import { createNotification } from '../notifications/service';
 
-export async function selectStaffUserIds(database: Database, merchantId: string): Promise<string[]> {
+async function selectStaffUserIds(database: Database, merchantId: string): Promise<string[]> {
   const rows = await queryRows<{ userId: string }>(
     database,
     sql`SELECT user_id FROM merchant_staff WHERE merchant_id = ${merchantId}`,
@@ -22,4 +23,13 @@ export async function notifyStaff(
   for (const userId of await selectStaffUserIds(client, merchantId)) {
     await createNotification(client, { ...notification, userId }, now);
   }
+}
+
+/** Makes every connected staff member's app refetch, without a notification. */
+export async function refreshStaffScreens(client: PoolClient, merchantId: string): Promise<void> {
+  const userIds = await selectStaffUserIds(client, merchantId);
+  await publishPushEvents(
+    client,
+    userIds.map((userId) => ({ userId, message: { type: 'refresh' } })),
+  );
 }

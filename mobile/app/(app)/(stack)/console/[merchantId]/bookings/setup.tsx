@@ -1,0 +1,1 @@
+export { BookingSetupScreen as default } from '@/components/screens/bookings/BookingSetupScreen';

@@ -1,0 +1,1 @@
+export { QueueConsoleScreen as default } from '@/components/screens/queue/QueueConsoleScreen';

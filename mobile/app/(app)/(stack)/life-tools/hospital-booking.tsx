@@ -1,0 +1,1 @@
+export { HospitalsScreen as default } from '@/components/screens/bookings/HospitalsScreen';
