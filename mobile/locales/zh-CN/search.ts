@@ -34,7 +34,7 @@ export const search: Translations['search'] = {
     apply: '搜索这附近',
     reset: '清除所选位置',
   },
-  noMatchInRadius: '没有符合条件的商户，请扩大距离范围。',
+  noMatchInRadius: '没有找到商户，请扩大范围。',
   widen: '扩大范围',
   clearFilters: '清除筛选',
   tryOtherWords: '试试减少关键词，或改用中文、拼音、英文搜索。',

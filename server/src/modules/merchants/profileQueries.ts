@@ -97,3 +97,16 @@ export async function selectProtectedExternalIds(
   );
   return rows.map((row) => row.externalId);
 }
+
+/** The stored values of the fields that an import file can omit. */
+export function selectOptionalFields(
+  database: Database,
+  externalIds: (string | null)[],
+): Promise<Partial<MerchantProfile>[]> {
+  return queryRows(
+    database,
+    sql`
+    SELECT external_id, name_en, tags, address, district, phone, hours, dishes
+    FROM merchants WHERE external_id = ANY (${externalIds})`,
+  );
+}

@@ -28,6 +28,15 @@ const cursorSchema = z
   .tuple([searchSortSchema, z.int().min(0), z.number().min(0).max(MAX_SORT_KEY), idSchema])
   .transform(([sort, tierIndex, sortKey, id]) => ({ sort, tierIndex, sortKey, id }));
 
+/** A city row never changes, so a search saves the round trip for it. */
+const cityCache = new Map<number, CityRow>();
+
+async function getCachedCity(context: ServerContext, cityId: number): Promise<CityRow> {
+  const city = cityCache.get(cityId) ?? (await getCity(context.pool, cityId));
+  cityCache.set(cityId, city);
+  return city;
+}
+
 function decodeSearchCursor(text: string | undefined, sort: SearchSort) {
   const cursor = decodeCursor(text, cursorSchema);
   if (cursor && cursor.sort !== sort) {
@@ -59,7 +68,7 @@ export async function searchMerchants(
 ): Promise<Page<MerchantSummary>> {
   const { sort, limit } = search;
   const cursor = decodeSearchCursor(search.cursor, sort);
-  const criteria = buildCriteria(search, await getCity(context.pool, search.cityId), context.clock.now(), bounds);
+  const criteria = buildCriteria(search, await getCachedCity(context, search.cityId), context.clock.now(), bounds);
 
   const rows: (MerchantSummary & SortPosition & { tierIndex: number })[] = [];
   for (const [tierIndex, tier] of listSortTiers(sort, criteria).entries()) {
@@ -79,7 +88,7 @@ export async function listMapClusters(
   filters: SearchFilters,
   bounds: Bounds,
 ): Promise<MapCluster[]> {
-  const city = await getCity(context.pool, filters.cityId);
+  const city = await getCachedCity(context, filters.cityId);
   const criteria = buildCriteria(filters, city, context.clock.now(), bounds);
   const cellSize = getCellSize(bounds, city.lat);
   return mergeAdjacentClusters(await selectCellClusters(context.pool, criteria, cellSize), cellSize);

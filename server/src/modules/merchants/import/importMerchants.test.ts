@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { createDailyHours } from '@tandian/contracts';
 import { describe, expect, it } from 'vitest';
-import { createClaimedMerchant } from '../../../../testing/merchants';
+import { createClaimedMerchant, createMerchant } from '../../../../testing/merchants';
 import { fetchSearchResults, searchMerchantNames } from '../../../../testing/search';
 import { runWithTemporaryFiles } from '../../../../testing/temporaryFiles';
 import { getTestContext, queryDatabase } from '../../../../testing/testServer';
@@ -46,6 +46,22 @@ describe('changes', () => {
     expect(await importFile(buildCsv({}))).toMatchObject({ rowCount: 1, createdCount: 0, updatedCount: 0 });
   });
 
+  it('keeps the fields that the file has no column for searchable', async () => {
+    await createMerchant({ externalId: 'a1', address: '淮海中路', dishes: [{ name: '生煎', mediaId: null }] });
+
+    await importFile(buildCsv({}));
+
+    expect(await searchMerchantNames({ query: '淮海 生煎' })).toEqual(['面馆']);
+  });
+
+  it('clears a field whose cell is empty', async () => {
+    await createMerchant({ externalId: 'a1' });
+
+    await importFile(buildCsv({ opening_hours: '' }));
+
+    expect(await fetchSearchResults({})).toMatchObject([{ hours: null }]);
+  });
+
   it('skips and reports a claimed merchant', async () => {
     const { name } = await createClaimedMerchant({ externalId: 'a1' });
 
@@ -84,6 +100,7 @@ describe('file formats', () => {
     ['semicolons and decimal commas', CLEAN_CSV.replaceAll(',', ';').replaceAll('.', ',')],
     ['a byte-order mark', `\ufeff${CLEAN_CSV}`],
     ['CRLF', `${HEADER}\r\n${ROW}\r\n`],
+    ['mixed line endings', `\r\n\r\n${HEADER}\n${ROW}\r`],
     ['header case and spaces', `${HEADER.toUpperCase().replaceAll('_', ' ').replaceAll(',', ' , ')}\n${ROW}`],
     ['empty rows', `\n${HEADER}\n\n,,,\n${ROW}\n \n`],
     ['a title above the header', `Merchants; March, 2027\n\n${CLEAN_CSV}`],
@@ -124,7 +141,7 @@ describe('invalid rows', () => {
     [{ categories: 'food;tea' }, 'Row 3, column categories: "tea" is not a category id'],
     [{ city_id: '99999999999' }, 'Row 3, column city_id'],
     [{ external_id: 'first' }, 'Row 3, column external_id: first is also in row 2'],
-    [{ name: 'a\0b' }, 'Row 3, column name: contains a NUL character'],
+    [{ name: 'a\0b' }, 'Row 3, column name: contains a control character'],
     [{ phone: '1.38E+10' }, 'Row 3, column phone: 1.38E+10 was rounded'],
     [{ opening_hours: '10:00-14:00,17:00-21:00' }, 'Row 3: expected 8 cells, received 9'],
     [{ opening_hours: '"24/7' }, 'Row 3: Quoted field unterminated'],
@@ -164,6 +181,7 @@ describe('opening hours', () => {
       '"11:00-14:00,17:00-21:00"',
       createDailyHours({ open: '11:00', close: '14:00' }, { open: '17:00', close: '21:00' }).weekly,
     ],
+    ['"Mo-Su,PH 07:00-22:00"', createDailyHours({ open: '07:00', close: '22:00' }).weekly],
     ['Su 18:00-02:00', [[], [], [], [], [], [], [{ open: '18:00', close: '02:00' }]]],
   ])('converts %s', async (text, weekly) => {
     await importFile(buildCsv({ opening_hours: text }));

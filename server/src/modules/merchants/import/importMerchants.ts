@@ -7,8 +7,10 @@ import { type CoordinateSystem, createRowParser } from './createRowParser';
 import { createImportError, type ImportIssue } from './importIssues';
 import { type CsvHeader, readCsvHeader, readCsvRows } from './readCsvRows';
 import { IMPORT_COLUMNS, REQUIRED_COLUMNS } from './recordSchema';
+import { restoreOmittedFields } from './restoreOmittedFields';
 
 const BATCH_SIZE = 500;
+const MIN_CHANGES_FOR_VACUUM = 5000;
 
 export interface ImportOptions {
   /** Runs the whole import, then rolls it back. */
@@ -75,17 +77,21 @@ export async function importMerchants(
         batch.push(profile);
       }
       if (batch.length === BATCH_SIZE) {
-        await writeBatch(client, batch, report);
+        await writeBatch(client, await restoreOmittedFields(client, batch, header.columns), report);
         batch = [];
       }
     }
     if (errors.length > 0) {
       throw createImportError(errors);
     }
-    await writeBatch(client, batch, report);
+    await writeBatch(client, await restoreOmittedFields(client, batch, header.columns), report);
     if (dryRun) {
       await client.query('ROLLBACK TO SAVEPOINT before_import');
     }
   });
+  // Search plans depend on current statistics and on the visibility map, and autovacuum can lag far behind.
+  if (!dryRun && report.createdCount + report.updatedCount >= MIN_CHANGES_FOR_VACUUM) {
+    await pool.query('VACUUM ANALYZE merchants');
+  }
   return report;
 }

@@ -4,6 +4,8 @@ import OsmOpeningHours from 'opening_hours';
 const MILLISECONDS_PER_DAY = 86_400_000;
 /** Without a position, the parser replaces these with fixed times. */
 const SOLAR_TIME_PATTERN = /sunrise|sunset|dawn|dusk/i;
+/** Public holidays add nothing to all seven days, but the parser refuses them without a country. */
+const EVERY_DAY_PATTERN = /PH, ?Mo-Su|Mo-Su, ?PH/g;
 
 /** The parser works in the process's time zone. This week starts on a Monday and has no daylight saving change. */
 function getReferenceDay(weekdayIndex: number): Date {
@@ -31,7 +33,7 @@ function listDayIntervals(periods: { start: Date; end: Date }[], weekdayIndex: n
 /** Converts OpenStreetMap syntax. Returns null when the value is invalid, open-ended or differs from week to week. */
 export function parseOsmHours(text: string): OpeningHours | null {
   try {
-    const parsed = new OsmOpeningHours(text.normalize('NFKC'));
+    const parsed = new OsmOpeningHours(text.normalize('NFKC').replace(EVERY_DAY_PATTERN, 'Mo-Su'));
     const periods = parsed
       .getOpenIntervals(getReferenceDay(-1), getReferenceDay(8))
       .map(([start, end, isUncertain]) => ({ start, end, isUncertain }));

@@ -41,9 +41,13 @@ async function* readTextChunks({ path, encoding }: CsvFile, onProgress?: (fracti
 
   const { size } = await stat(path);
   const byteStream = createReadStream(path);
+  let endsWithCarriageReturn = false;
   for await (const bytes of byteStream) {
     onProgress?.(byteStream.bytesRead / size);
-    yield decodeBytes(bytes);
+    const text = decodeBytes(bytes);
+    // Concatenated files mix line endings, and a chunk can end between CR and LF.
+    yield (endsWithCarriageReturn ? text.replace(/^\n/, '') : text).replace(/\r\n?/g, '\n');
+    endsWithCarriageReturn = text.endsWith('\r');
   }
   // Throws when the file ends inside a character.
   decodeBytes();

@@ -7,7 +7,7 @@ const MAX_TAG_COUNT = 30;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
 
 function createTextCell(maxLength: number) {
-  return createTextSchema(0, maxLength).refine((text) => !text.includes('\0'), 'contains a NUL character');
+  return createTextSchema(0, maxLength).refine((text) => !/\p{Cc}/u.test(text), 'contains a control character');
 }
 
 const identifierCell = createTextCell(100).refine((text) => !SCIENTIFIC_NOTATION_PATTERN.test(text), {
@@ -31,7 +31,12 @@ const numberCell = z
 
 const categoryItem = z
   .string()
-  .transform((text) => text.toLowerCase().replace(/[\s-]+/g, '_'))
+  .transform((text) =>
+    text
+      .normalize('NFKC')
+      .toLowerCase()
+      .replace(/[\s-]+/g, '_'),
+  )
   .pipe(z.enum(categoryIdSchema.options, { error: ({ input }) => `"${String(input)}" is not a category id` }));
 
 /** One row, as trimmed text by column name. */
