@@ -14,7 +14,7 @@ export const bookings = {
   noSlotsOnDate: 'No times are free on this day.',
   noSlots: 'No times are free to book online. Try calling instead.',
   firstAvailable: 'First available',
-  resource: 'With',
+  resource: 'Preference',
   noPreference: 'No preference',
   department: 'Department',
   generalDepartment: 'General',

@@ -15,7 +15,7 @@ export const bookings: Translations['bookings'] = {
   noSlotsOnDate: '当天没有可预约的时段。',
   noSlots: '暂无可在线预约的时段，请致电咨询。',
   firstAvailable: '最早可约',
-  resource: '指定人员',
+  resource: '预约对象',
   noPreference: '不指定',
   department: '科室',
   generalDepartment: '综合',

@@ -69,6 +69,17 @@ describe('delivery', () => {
     await pollLinks(await connectPushClient(user)).toEqual(['/second']);
   });
 
+  it('replays only the latest 20 notifications', async () => {
+    const user = await createUser();
+    const links = Array.from({ length: 21 }, (_value, index) => `/${index}`);
+    for (const link of links) {
+      getTestContext().clock.advanceSeconds(1);
+      await sendNotification(user, { link });
+    }
+
+    await pollLinks(await connectPushClient(user)).toEqual(links.slice(1));
+  });
+
   it('replays to a second phone what the first has acknowledged', async () => {
     const user = await createUser();
     const secondSessionUser = await createUser({ phone: user.phone });

@@ -23,6 +23,8 @@ interface NotificationSettings {
   mutedGroups: NotificationGroup[];
 }
 
+/** Each replayed notification shows a banner, and a busy merchant's staff can miss hundreds. */
+const MAX_REPLAY_COUNT = 20;
 const COLUMNS = sql`id, kind, params, link, is_read, created_at`;
 
 export function insertNotification(
@@ -55,9 +57,12 @@ export function selectUndeliveredNotifications(
   return queryRows(
     database,
     sql`
-    SELECT ${COLUMNS} FROM notifications
-    WHERE user_id = ${userId} AND NOT is_read AND ${sessionId} <> ALL (delivered_session_ids)
-      AND created_at >= ${since} AND created_at >= (SELECT created_at FROM sessions WHERE id = ${sessionId})
+    SELECT ${COLUMNS} FROM (
+      SELECT * FROM notifications
+      WHERE user_id = ${userId} AND NOT is_read
+        AND created_at >= ${since} AND created_at >= (SELECT created_at FROM sessions WHERE id = ${sessionId})
+      ORDER BY created_at DESC LIMIT ${MAX_REPLAY_COUNT}) latest
+    WHERE ${sessionId} <> ALL (delivered_session_ids)
     ORDER BY created_at`,
   );
 }
