@@ -76,6 +76,9 @@ export const ERROR_STATUSES = {
   pool_exhausted: 409,
   pay_code_not_found: 404,
   member_not_found: 404,
+
+  pairing_code_invalid: 400,
+  watch_limit_exceeded: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

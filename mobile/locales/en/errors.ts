@@ -65,4 +65,6 @@ export const errors = {
   pool_exhausted: 'All packets claimed',
   pay_code_not_found: 'No place has this payment code.',
   member_not_found: 'No member of this place has this code.',
+  pairing_code_invalid: 'That code is wrong or has expired. Check the code on your watch.',
+  watch_limit_exceeded: 'You can pair up to {{maxCount}} watches. Unpair one first.',
 };

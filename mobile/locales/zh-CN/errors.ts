@@ -67,4 +67,6 @@ export const errors: Translations['errors'] = {
   pool_exhausted: '红包已抢完',
   pay_code_not_found: '没有找到该收款码对应的商户。',
   member_not_found: '本店没有这个会员码。',
+  pairing_code_invalid: '配对码有误或已过期，请核对手表上的配对码。',
+  watch_limit_exceeded: '最多可配对 {{maxCount}} 块手表，请先解除一块。',
 };
