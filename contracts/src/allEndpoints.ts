@@ -1,10 +1,12 @@
 import type { Endpoint } from './endpoint';
 import { accountEndpoints } from './accounts';
 import { adminOrderEndpoints } from './adminOrders';
+import { blockEndpoints } from './blocks';
 import { bookingEndpoints } from './bookings';
 import { campaignEndpoints } from './campaigns';
 import { cityEndpoints } from './cities';
 import { dealEndpoints } from './deals';
+import { mediaEndpoints } from './media';
 import { membershipEndpoints } from './memberships';
 import { merchantPageEndpoints } from './merchantPage';
 import { merchantEndpoints } from './merchants';
@@ -15,18 +17,22 @@ import { promotionEndpoints } from './promotions';
 import { queueEndpoints } from './queues';
 import { redPacketEndpoints } from './redPackets';
 import { reviewEndpoints } from './reviews';
+import { saveEndpoints } from './saves';
 import { scanPayEndpoints } from './scanPay';
 import { searchEndpoints } from './search';
 import { systemEndpoints } from './system';
+import { videoEndpoints } from './videos';
 import { voucherEndpoints } from './vouchers';
 
 const endpointGroups: Record<string, Endpoint>[] = [
   accountEndpoints,
   adminOrderEndpoints,
+  blockEndpoints,
   bookingEndpoints,
   campaignEndpoints,
   cityEndpoints,
   dealEndpoints,
+  mediaEndpoints,
   membershipEndpoints,
   merchantPageEndpoints,
   merchantEndpoints,
@@ -37,9 +43,11 @@ const endpointGroups: Record<string, Endpoint>[] = [
   queueEndpoints,
   redPacketEndpoints,
   reviewEndpoints,
+  saveEndpoints,
   scanPayEndpoints,
   searchEndpoints,
   systemEndpoints,
+  videoEndpoints,
   voucherEndpoints,
 ];
 

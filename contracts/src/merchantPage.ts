@@ -1,11 +1,21 @@
 import { z } from 'zod';
 import { dealSchema } from './deals';
 import type { Endpoint } from './endpoint';
+import { photoLinkSchema } from './media';
 import { merchantSchema } from './merchants';
 import { reviewOverviewSchema } from './reviews';
+import { videoSchema } from './videos';
 
 /** Everything that the merchant page shows, so that it loads in one request. */
-const merchantPageSchema = merchantSchema.extend({ ...reviewOverviewSchema.shape, deals: z.array(dealSchema) });
+const merchantPageSchema = merchantSchema.extend({
+  ...reviewOverviewSchema.shape,
+  deals: z.array(dealSchema),
+  /** The merchant's own photos. */
+  photos: z.array(photoLinkSchema),
+  videos: z.array(videoSchema),
+  classVideos: z.array(videoSchema),
+  isSaved: z.boolean(),
+});
 export type MerchantPage = z.infer<typeof merchantPageSchema>;
 
 export const merchantPageEndpoints = {

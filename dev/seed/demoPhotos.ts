@@ -1,12 +1,14 @@
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import type { ServerContext } from '@tandian/server/infrastructure/context';
 import { executeStatement, queryRows } from '@tandian/server/infrastructure/database';
-import { createPublicPhoto, writePhotoVariants } from '@tandian/server/modules/media/service';
+import { writePhotoVariants } from '@tandian/server/modules/media/photoProcessing';
+import { createPublicPhoto } from '@tandian/server/modules/media/service';
 import sharp from 'sharp';
 import sql from 'sql-template-tag';
+import { readSampleClip } from '../fakes/syntheticVideo';
 
 const EMOJI_DIRECTORY = path.join(
   path.dirname(createRequire(import.meta.url).resolve('@lobehub/fluent-emoji-3d/package.json')),
@@ -44,17 +46,19 @@ function loadImage(picture: string, dataDirectory: string | undefined): Promise<
     : drawIllustration(emoji);
 }
 
+/** Registers a file for `restoreDemoPhotos`. `picture` is null for the sample clip. */
+export async function recordDemoMedia(context: ServerContext, mediaId: string, picture: string | null): Promise<void> {
+  await executeStatement(context.pool, sql`INSERT INTO demo_photos VALUES (${mediaId}, ${picture})`);
+}
+
 /** Returns `SeedContext.getPhoto`, which stores each picture once. */
 export async function createPhotoLibrary(context: ServerContext, userId: string, dataDirectory: string | undefined) {
-  await executeStatement(
-    context.pool,
-    sql`CREATE TABLE demo_photos (media_id uuid PRIMARY KEY, picture text NOT NULL)`,
-  );
+  await executeStatement(context.pool, sql`CREATE TABLE demo_photos (media_id uuid PRIMARY KEY, picture text)`);
   const mediaIds = new Map<string, Promise<string>>();
 
   async function storePhoto(picture: string): Promise<string> {
     const mediaId = await createPublicPhoto(context, userId, await loadImage(picture, dataDirectory));
-    await executeStatement(context.pool, sql`INSERT INTO demo_photos VALUES (${mediaId}, ${picture})`);
+    await recordDemoMedia(context, mediaId, picture);
     return mediaId;
   }
 
@@ -68,10 +72,17 @@ export async function createPhotoLibrary(context: ServerContext, userId: string,
 /** The dev media directory is temporary, so a reboot can remove files that the database still refers to. */
 export async function restoreDemoPhotos(context: ServerContext, dataDirectory: string | undefined): Promise<void> {
   const storage = context.gateways.mediaStorage;
-  const photos = await queryRows<{ mediaId: string; picture: string }>(context.pool, sql`SELECT * FROM demo_photos`);
+  const photos = await queryRows<{ mediaId: string; picture: string | null }>(
+    context.pool,
+    sql`SELECT * FROM demo_photos`,
+  );
   for (const { mediaId, picture } of photos.filter(
     (photo) => !existsSync(storage.getVariantPath(photo.mediaId, 'full')),
   )) {
-    await writePhotoVariants(storage, mediaId, await loadImage(picture, dataDirectory));
+    if (picture === null) {
+      await storage.writeVariant(mediaId, 'full', async (outputPath) => writeFile(outputPath, await readSampleClip()));
+    } else {
+      await writePhotoVariants(storage, mediaId, await loadImage(picture, dataDirectory));
+    }
   }
 }

@@ -1,3 +1,9 @@
 import type { FeaturePlugins } from './featurePlugins';
 
-export const mediaPlugins: FeaturePlugins = [];
+export const mediaPlugins: FeaturePlugins = [
+  [
+    'expo-image-picker',
+    { photosPermission: 'Tandian uses the photos and videos that you choose to post.', microphonePermission: false },
+  ],
+  'expo-video',
+];

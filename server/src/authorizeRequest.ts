@@ -4,13 +4,15 @@ import { ApiError } from './infrastructure/apiError';
 import type { Actor, ServerContext } from './infrastructure/context';
 import { parseInput } from './infrastructure/http/parseInput';
 import { authenticateUser } from './modules/accounts/sessionService';
+import { isAllowedWhileSuspended } from './modules/accounts/suspensionPolicy';
 import { selectStaffRole } from './modules/merchants/staffQueries';
 
 export async function authorizeRequest(
   context: ServerContext,
   request: Request,
-  { access }: Endpoint,
+  endpoint: Endpoint,
 ): Promise<Actor | null> {
+  const { access } = endpoint;
   const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
   if (token === undefined) {
     if (access === 'public') {
@@ -20,6 +22,9 @@ export async function authorizeRequest(
   }
 
   const actor = await authenticateUser(context, token);
+  if (actor.isSuspended && !isAllowedWhileSuspended(endpoint)) {
+    throw new ApiError('account_suspended', `a suspended account cannot write to ${endpoint.path}`);
+  }
   if (access === 'admin' && !actor.isAdmin) {
     throw new ApiError('forbidden', 'this endpoint requires the admin role');
   }

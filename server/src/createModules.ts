@@ -1,5 +1,6 @@
 import type { ServerContext } from './infrastructure/context';
 import type { ServerModule } from './infrastructure/serverModule';
+import { createBlocksModule } from './modules/accounts/blockRoutes';
 import { createAccountsModule } from './modules/accounts/routes';
 import { createBookingsModule } from './modules/bookings/routes';
 import { createCampaignsModule } from './modules/campaigns/routes';
@@ -10,6 +11,7 @@ import { createMediaModule } from './modules/media/routes';
 import { createMembershipsModule } from './modules/memberships/routes';
 import { createMerchantPageModule } from './modules/merchantPage/routes';
 import { createMerchantsModule } from './modules/merchants/routes';
+import { createSavesModule } from './modules/merchants/saveRoutes';
 import { createModerationModule } from './modules/moderation/routes';
 import { createNotificationsModule } from './modules/notifications/routes';
 import { createAdminOrdersModule } from './modules/orders/adminRoutes';
@@ -24,6 +26,7 @@ import { createScanPayModule } from './modules/scanPay/routes';
 import { createSearchModule } from './modules/search/routes';
 import { createSystemModule } from './modules/system/routes';
 import { createTilesModule } from './modules/tiles/routes';
+import { createVideosModule } from './modules/videos/routes';
 import { createVoucherRemindersModule } from './modules/vouchers/reminderRoutes';
 import { createVouchersModule } from './modules/vouchers/routes';
 
@@ -33,6 +36,7 @@ export function createOrderContext(context: ServerContext): OrderContext {
 
 export function createModules(context: OrderContext): ServerModule[] {
   return [
+    createBlocksModule(context),
     createAccountsModule(context),
     createBookingsModule(context),
     createCampaignsModule(context),
@@ -42,6 +46,7 @@ export function createModules(context: OrderContext): ServerModule[] {
     createMembershipsModule(context),
     createMerchantPageModule(context),
     createMerchantsModule(context),
+    createSavesModule(context),
     createModerationModule(context),
     createNotificationsModule(context),
     createAdminOrdersModule(context),
@@ -54,6 +59,7 @@ export function createModules(context: OrderContext): ServerModule[] {
     createSearchModule(context),
     createSystemModule(context),
     createTilesModule(context),
+    createVideosModule(context),
     createVoucherRemindersModule(context),
     createVouchersModule(context),
   ];

@@ -1,5 +1,5 @@
 import { createAdmin, createUser } from './accounts';
-import { readBody } from './http';
+import { guest, readBody } from './http';
 
 export const REVIEW_INPUT = { stars: 4, text: 'The mapo tofu was excellent.' };
 
@@ -20,4 +20,33 @@ export async function createPublishedReview(merchant, { author = undefined, ...o
   const user = author ?? (await createUser());
   const review = await readBody(postDecision(await createReview(user, merchant, overrides)));
   return { ...review, author: user };
+}
+
+export async function fetchReviews(merchant, query = {}, viewer = guest) {
+  return (await readBody(viewer.get(`/merchants/${merchant.id}/reviews`, query))).items;
+}
+
+export function putHelpfulVote(user, review, isHelpful = true) {
+  return user.put(`/reviews/${review.id}/vote`, { isHelpful });
+}
+
+export function putReply(merchant, review, text = 'Thank you for coming.') {
+  return merchant.owner.put(`/merchants/${merchant.id}/reviews/${review.id}/reply`, { text });
+}
+
+export function postReport(user, subjectType, subjectId, reason = 'abuse') {
+  return user.post('/reports', { subjectType, subjectId, reason });
+}
+
+/** `queueName` is `reviews`, `videos`, `reports` or `suspensions`. */
+export async function fetchModerationQueue(queueName) {
+  return (await readBody((await createAdmin()).get(`/admin/${queueName}`))).items;
+}
+
+export async function takeDownContent(subjectType, subjectId) {
+  await readBody((await createAdmin()).post('/admin/takedowns', { subjectType, subjectId, reason: 'abuse' }));
+}
+
+export async function suspendAuthor(subjectType, subjectId) {
+  await readBody((await createAdmin()).post('/admin/suspensions', { subjectType, subjectId, reason: 'abuse' }));
 }

@@ -9,18 +9,23 @@ import { Text } from '@/components/ui/Text';
 
 export function DishesSection({ merchant }: { merchant: MerchantPage }) {
   const { t } = useTranslation();
-  if (merchant.dishes.length === 0) {
+  if (merchant.recommendedDishes.length === 0) {
     return null;
   }
   return (
     <Section title={t('merchant.dishes')}>
       <HorizontalScroll>
-        {merchant.dishes.map((dish) => (
+        {merchant.recommendedDishes.map((dish) => (
           <View key={dish.name} className="w-28 gap-1.5">
             <Photo mediaId={dish.mediaId} fallbackIcon={Utensils} className="h-24" />
             <Text variant="caption" weight="medium" tone="foreground" numberOfLines={2}>
               {dish.name}
             </Text>
+            {dish.reviewerCount > 0 && (
+              <Text variant="micro" tone="foreground-muted" className="-mt-1">
+                {t('reviews.dishes.reviewerCount', { count: dish.reviewerCount })}
+              </Text>
+            )}
           </View>
         ))}
       </HorizontalScroll>

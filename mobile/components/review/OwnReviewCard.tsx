@@ -1,17 +1,16 @@
-import type { Review } from '@tandian/contracts';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { useDeleteReview } from '@/hooks/reviews/useReviews';
-import { ReviewCard } from './ReviewCard';
+import { ReviewCard, type ReviewCardProps } from './ReviewCard';
 
-export function OwnReviewCard({ review }: { review: Review }) {
+export function OwnReviewCard({ review, showsMerchant }: Omit<ReviewCardProps, 'children'>) {
   const { t } = useTranslation();
   const deleteReview = useDeleteReview();
   return (
-    <ReviewCard review={review}>
+    <ReviewCard review={review} showsMerchant={showsMerchant}>
       <View className="flex-row gap-2">
         <Button
           size="small"

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { joinDetails } from '@/utils/joinDetails';
 import { SUB_SCORE_KEYS, useSubScoreLabels } from './useSubScoreLabels';
+import { VerifiedRating } from './VerifiedRating';
 
 export function RatingSummary({ merchant }: { merchant: MerchantPage }) {
   const { t } = useTranslation();
@@ -34,6 +35,7 @@ export function RatingSummary({ merchant }: { merchant: MerchantPage }) {
         </Text>
       </View>
       {subScoreText ? <Text variant="caption">{subScoreText}</Text> : null}
+      <VerifiedRating statistics={merchant} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { OwnReviewCard } from './OwnReviewCard';
-import { ReviewCard } from './ReviewCard';
+import { PublishedReviewCard } from './PublishedReviewCard';
 
 export function ReviewsSection({ merchant }: { merchant: MerchantPage }) {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function ReviewsSection({ merchant }: { merchant: MerchantPage }) {
     <Section title={t('reviews.title')} action={reviewCount > 0 ? seeAllAction : undefined}>
       {ownReview?.status === 'published' && <OwnReviewCard review={ownReview} />}
       {otherReviews.map((review) => (
-        <ReviewCard key={review.id} review={review} />
+        <PublishedReviewCard key={review.id} review={review} />
       ))}
       {reviewCount === 0 && <Notice icon={MessageSquare} message={t('reviews.emptyHint')} />}
     </Section>

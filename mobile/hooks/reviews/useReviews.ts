@@ -1,8 +1,16 @@
-import { reviewEndpoints } from '@tandian/contracts';
+import { reviewEndpoints, type ReviewQuery } from '@tandian/contracts';
 import { useEditorQuery, useEndpointMutation, useEndpointPages } from '../api/useEndpoint';
 
-export function useMerchantReviews(merchantId: string) {
-  return useEndpointPages(reviewEndpoints.listReviews, { params: { merchantId }, query: {} });
+export function useMerchantReviews(merchantId: string, query: Pick<ReviewQuery, 'sort' | 'filter'>) {
+  return useEndpointPages(reviewEndpoints.listReviews, { params: { merchantId }, query });
+}
+
+export function useReviewPhotos(merchantId: string) {
+  return useEndpointPages(reviewEndpoints.listReviewPhotos, { params: { merchantId }, query: {} });
+}
+
+export function useOwnReviews() {
+  return useEndpointPages(reviewEndpoints.listOwnReviews, { query: {} });
 }
 
 export function useOwnReview(reviewId: string) {
@@ -19,4 +27,12 @@ export function useUpdateReview() {
 
 export function useDeleteReview() {
   return useEndpointMutation(reviewEndpoints.deleteReview);
+}
+
+export function useSetHelpfulVote() {
+  return useEndpointMutation(reviewEndpoints.setHelpfulVote);
+}
+
+export function useSaveReviewReply() {
+  return useEndpointMutation(reviewEndpoints.saveReviewReply);
 }

@@ -1,16 +1,19 @@
 import { admin } from './admin';
+import { blocks } from './blocks';
 import { bookingConsole } from './bookingConsole';
 import { bookings } from './bookings';
 import { checkout } from './checkout';
 import { cities } from './cities';
 import { common } from './common';
 import { deals } from './deals';
+import { drafts } from './drafts';
 import { errors } from './errors';
 import { home } from './home';
 import { hoursInput } from './hoursInput';
 import { lifeTools } from './lifeTools';
 import { map } from './map';
 import { me } from './me';
+import { media } from './media';
 import { merchant } from './merchant';
 import { merchantConsole } from './merchantConsole';
 import { moderation } from './moderation';
@@ -18,28 +21,34 @@ import { notifications } from './notifications';
 import { payment } from './payment';
 import { queue } from './queue';
 import { recommendations } from './recommendations';
+import { reports } from './reports';
 import { reviews } from './reviews';
+import { saves } from './saves';
 import { scan } from './scan';
 import { search } from './search';
 import { signIn } from './signIn';
 import { validation } from './validation';
+import { videos } from './videos';
 import { vouchers } from './vouchers';
 import { wallet } from './wallet';
 
 export const en = {
   admin,
+  blocks,
   bookingConsole,
   bookings,
   checkout,
   cities,
   common,
   deals,
+  drafts,
   errors,
   home,
   hoursInput,
   lifeTools,
   map,
   me,
+  media,
   merchant,
   merchantConsole,
   moderation,
@@ -47,11 +56,14 @@ export const en = {
   payment,
   queue,
   recommendations,
+  reports,
   reviews,
+  saves,
   scan,
   search,
   signIn,
   validation,
+  videos,
   vouchers,
   wallet,
 };

@@ -1,9 +1,36 @@
 export const moderation = {
   title: 'Moderation',
-  reviewOf: 'Review of {{merchantName}}',
   approve: 'Approve',
   reject: 'Reject',
   chooseReason: 'Why is it rejected?',
   empty: 'Nothing is waiting.',
   emptyHint: 'Pull down to check again.',
+  queues: {
+    reviews: 'Reviews',
+    videos: 'Videos',
+    reports: 'Reports',
+    suspensions: 'Suspended',
+  },
+  subjects: {
+    review: 'Review',
+    video: 'Video',
+    reply: 'Merchant’s reply',
+    merchant: 'Merchant',
+  },
+  changedSinceReport: 'Edited or deleted since the report. It said: {{text}}',
+  closeReport: 'Close report',
+  takedown: {
+    title: 'Take down',
+    message: 'It disappears for everyone else, and its author sees the reason.',
+    confirm: 'Take down and notify',
+    done: 'Taken down',
+  },
+  suspension: {
+    title: 'Suspend author',
+    message: 'They can’t post, vote, book or order until reinstated. Their vouchers and refunds keep working.',
+    confirm: 'Suspend',
+    done: 'Author suspended',
+  },
+  reinstate: 'Reinstate',
+  noSuspensions: 'Nobody is suspended.',
 };

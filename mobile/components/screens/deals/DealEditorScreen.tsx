@@ -9,6 +9,7 @@ import {
 } from '@tandian/contracts';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { PhotoField } from '@/components/media/PhotoField';
 import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/form/ChoiceField';
 import { DateTimeField } from '@/components/ui/form/DateTimeField';
@@ -45,6 +46,7 @@ export function DealEditorScreen({ deal }: { deal?: Deal }) {
       validFrom: today,
       validTo: addDays(today, DEFAULT_VALIDITY_DAYS),
       terms: '',
+      mediaId: null,
       isListed: true,
     },
   );
@@ -67,6 +69,7 @@ export function DealEditorScreen({ deal }: { deal?: Deal }) {
         label={t('deals.editor.title')}
         placeholder={t('deals.editor.titlePlaceholder')}
       />
+      <PhotoField control={control} name="mediaId" label={t('media.optionalPhoto')} />
       <ChoiceField
         control={control}
         name="kind"

@@ -1,69 +1,66 @@
-import { rejectionReasonSchema, type Review } from '@tandian/contracts';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ReviewCard } from '@/components/review/ReviewCard';
-import { Button } from '@/components/ui/Button';
-import { OptionSheet } from '@/components/ui/OptionSheet';
+import { Chip } from '@/components/ui/Chip';
+import { HorizontalScroll } from '@/components/ui/HorizontalScroll';
 import { PagedList } from '@/components/ui/PagedList';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { Text } from '@/components/ui/Text';
-import { useFormatters } from '@/hooks/app/useFormatters';
-import { useModerateReview, usePendingReviews } from '@/hooks/moderation/useModeration';
+import { useModerationQueues } from '@/hooks/moderation/useModeration';
+import { PendingReviewCard, PendingVideoCard } from './PendingCards';
+import { ReportCard } from './ReportCard';
+import { SuspensionCard } from './SuspensionCard';
 
-function PendingReviewCard({ review }: { review: Review }) {
-  const { t } = useTranslation();
-  const { getMerchantName } = useFormatters();
-  const moderateReview = useModerateReview();
-  const [isRejecting, setIsRejecting] = useState(false);
-  const params = { reviewId: review.id };
-  const { revision } = review;
-  return (
-    <ReviewCard review={review}>
-      <Text variant="caption">{t('moderation.reviewOf', { merchantName: getMerchantName(review.merchant) })}</Text>
-      <View className="flex-row gap-2">
-        <Button
-          className="flex-1"
-          size="small"
-          variant="secondary"
-          label={t('moderation.reject')}
-          isDisabled={moderateReview.isPending}
-          onPress={() => setIsRejecting(true)}
-        />
-        <Button
-          className="flex-1"
-          size="small"
-          label={t('moderation.approve')}
-          isLoading={moderateReview.isPending}
-          onPress={() => moderateReview.mutate({ params, body: { status: 'published', revision } })}
-        />
-      </View>
-      {isRejecting && (
-        <OptionSheet
-          title={t('moderation.chooseReason')}
-          options={rejectionReasonSchema.options.map((value) => ({
-            value,
-            label: t(`reviews.rejectionReasons.${value}`),
-          }))}
-          onSelect={(reason) => moderateReview.mutate({ params, body: { status: 'rejected', revision, reason } })}
-          onClose={() => setIsRejecting(false)}
-        />
-      )}
-    </ReviewCard>
-  );
-}
+const QUEUE_NAMES = ['reviews', 'videos', 'reports', 'suspensions'] as const;
+type QueueName = (typeof QUEUE_NAMES)[number];
 
 export function ModerationScreen() {
   const { t } = useTranslation();
-  const reviews = usePendingReviews();
+  const queues = useModerationQueues();
+  const [queueName, setQueueName] = useState<QueueName>('reviews');
+  const empty = { icon: ShieldCheck, title: t('moderation.empty'), message: t('moderation.emptyHint') };
+
+  function getLabel(name: QueueName): string {
+    const { data = [], hasNextPage } = queues[name];
+    const title = t(`moderation.queues.${name}`);
+    return data.length === 0 ? title : `${title} ${data.length}${hasNextPage ? '+' : ''}`;
+  }
+
   return (
     <ScreenFrame title={t('moderation.title')}>
-      <PagedList
-        query={reviews}
-        renderItem={(review) => <PendingReviewCard review={review} />}
-        empty={{ icon: ShieldCheck, title: t('moderation.empty'), message: t('moderation.emptyHint') }}
-      />
+      <View role="radiogroup" className="px-4 py-2">
+        <HorizontalScroll>
+          {QUEUE_NAMES.map((name) => (
+            <Chip
+              key={name}
+              role="radio"
+              label={getLabel(name)}
+              isSelected={name === queueName}
+              onPress={() => setQueueName(name)}
+            />
+          ))}
+        </HorizontalScroll>
+      </View>
+      {queueName === 'reviews' && (
+        <PagedList
+          query={queues.reviews}
+          renderItem={(review) => <PendingReviewCard review={review} />}
+          empty={empty}
+        />
+      )}
+      {queueName === 'videos' && (
+        <PagedList query={queues.videos} renderItem={(video) => <PendingVideoCard video={video} />} empty={empty} />
+      )}
+      {queueName === 'reports' && (
+        <PagedList query={queues.reports} renderItem={(report) => <ReportCard report={report} />} empty={empty} />
+      )}
+      {queueName === 'suspensions' && (
+        <PagedList
+          query={queues.suspensions}
+          renderItem={(suspension) => <SuspensionCard suspension={suspension} />}
+          empty={{ ...empty, title: t('moderation.noSuspensions') }}
+        />
+      )}
     </ScreenFrame>
   );
 }

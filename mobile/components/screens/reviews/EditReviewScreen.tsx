@@ -7,12 +7,14 @@ import { useOwnReview, useUpdateReview } from '@/hooks/reviews/useReviews';
 
 function ReviewEditor({ review }: { review: Review }) {
   const { getMerchantName } = useFormatters();
-  const categoryIds = useMerchantPage(review.merchantId).data?.categoryIds ?? [];
+  const merchant = useMerchantPage(review.merchantId).data;
   const updateReview = useUpdateReview();
   return (
     <ReviewForm
       title={getMerchantName(review.merchant)}
-      categoryIds={categoryIds}
+      draftKey={`reviewEdit/${review.id}/${review.revision}`}
+      suggestedDishes={merchant?.recommendedDishes}
+      categoryIds={merchant?.categoryIds ?? []}
       currency={review.currency}
       editedReview={review}
       onSubmit={(body) => updateReview.mutateAsync({ params: { reviewId: review.id }, body })}

@@ -48,6 +48,8 @@ export function WriteReviewScreen({ merchantId }: { merchantId: string }) {
   return (
     <ReviewForm
       title={title}
+      draftKey={`review/${merchantId}`}
+      suggestedDishes={merchant.recommendedDishes}
       categoryIds={merchant.categoryIds}
       currency={merchant.currency}
       onSubmit={(body) => createReview.mutateAsync({ params: { merchantId }, body })}

@@ -1,10 +1,11 @@
 import { addMinutes, MINUTES_PER_DAY, type Session } from '@tandian/contracts';
 import type { PoolClient } from 'pg';
 import { ApiError } from '../../infrastructure/apiError';
-import type { Actor, ServerContext } from '../../infrastructure/context';
+import type { ServerContext } from '../../infrastructure/context';
 import { computeHash, generateToken } from '../../infrastructure/crypto';
 import { runInTransaction } from '../../infrastructure/database';
 import {
+  type ActorRow,
   deleteSession,
   deleteSupersededTokens,
   insertSession,
@@ -58,7 +59,7 @@ export function revokeSession(context: ServerContext, refreshToken: string): Pro
   return deleteSession(context.pool, computeHash(refreshToken));
 }
 
-export async function authenticateUser(context: ServerContext, accessToken: string): Promise<Actor> {
+export async function authenticateUser(context: ServerContext, accessToken: string): Promise<ActorRow> {
   const actor = await selectActor(context.pool, computeHash(accessToken), context.clock.now());
   if (!actor) {
     throw new ApiError('unauthenticated', 'the access token is unknown or expired');

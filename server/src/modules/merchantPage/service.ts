@@ -1,18 +1,36 @@
 import { maskPhone, type MerchantPage } from '@tandian/contracts';
 import type { Actor, ServerContext } from '../../infrastructure/context';
 import { selectDealsOnSale } from '../deals/queries';
+import { buildPhotoLink } from '../media/urls';
+import { isMerchantSaved } from '../merchants/saveQueries';
 import { getMerchant } from '../merchants/service';
-import { getReviewOverview } from '../reviews/service';
+import { getReviewOverview } from '../reviews/overviewService';
+import { listVideos } from '../videos/service';
+
+const VIDEO_COUNT = 6;
 
 export async function getMerchantPage(
   context: ServerContext,
   actor: Actor | null,
   merchantId: string,
 ): Promise<MerchantPage> {
-  const [merchant, deals, reviewOverview] = await Promise.all([
-    getMerchant(context.pool, merchantId),
+  const merchant = await getMerchant(context.pool, merchantId);
+  const hasClasses = merchant.categoryIds.includes('education');
+  const [deals, reviewOverview, videos, classVideos, isSaved] = await Promise.all([
     selectDealsOnSale(context.pool, merchantId, context.clock.now()),
-    getReviewOverview(context, actor, merchantId),
+    getReviewOverview(context, actor, merchant),
+    listVideos(context, actor, merchantId, { kind: 'user', limit: VIDEO_COUNT }),
+    hasClasses ? listVideos(context, actor, merchantId, { kind: 'class_record', limit: VIDEO_COUNT }) : { items: [] },
+    actor !== null && isMerchantSaved(context.pool, actor.id, merchantId),
   ]);
-  return { ...merchant, ...reviewOverview, deals, phoneMasked: merchant.phone && maskPhone(merchant.phone) };
+  return {
+    ...merchant,
+    ...reviewOverview,
+    phoneMasked: merchant.phone && maskPhone(merchant.phone),
+    deals,
+    photos: merchant.photoMediaIds.map((mediaId) => buildPhotoLink(context, mediaId, 'public')),
+    videos: videos.items,
+    classVideos: classVideos.items,
+    isSaved,
+  };
 }

@@ -1,83 +1,113 @@
-import type { Page, PageQuery, RejectionReason, Review, ReviewInput } from '@tandian/contracts';
-import sql from 'sql-template-tag';
-import { type Database, executeStatement, queryOptionalRow, queryRow, toJsonb } from '../../infrastructure/database';
-import { queryPage } from '../../infrastructure/pagination';
+import type { ContentStatus, RejectionReason, Review, ReviewInput } from '@tandian/contracts';
+import sql, { type Sql } from 'sql-template-tag';
+import {
+  type Database,
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  toJsonb,
+} from '../../infrastructure/database';
 import { buildMerchantReference } from '../merchants/queries';
 
-const REVIEW_COLUMNS = sql`
-  reviews.*, ${buildMerchantReference(sql`reviews.merchant_id`)} AS merchant,
-  (SELECT nickname FROM users WHERE id = reviews.user_id),
-  (SELECT currency FROM merchants JOIN cities ON cities.id = city_id WHERE merchants.id = reviews.merchant_id)`;
-
-export function selectReview(database: Database, reviewId: string): Promise<Review | undefined> {
-  return queryOptionalRow(database, sql`SELECT ${REVIEW_COLUMNS} FROM reviews WHERE id = ${reviewId}`);
+/** It identifies the author of an anonymous review, so it reaches a response only through `toReview`. */
+export interface ReviewRow extends Omit<Review, 'avatarUrl' | 'photoUrls' | 'photos' | 'canVote'> {
+  userId: string;
+  avatarMediaId: string | null;
+  mediaIds: string[];
+  isViewerStaff: boolean;
 }
 
-export function lockReview(database: Database, reviewId: string): Promise<Review | undefined> {
-  return queryOptionalRow(database, sql`SELECT ${REVIEW_COLUMNS} FROM reviews WHERE id = ${reviewId} FOR UPDATE`);
+function buildViewerColumns(viewerId: string | null): Sql {
+  if (viewerId === null) {
+    return sql`false AS is_own, false AS has_voted, false AS is_viewer_staff`;
+  }
+  return sql`
+    reviews.user_id = ${viewerId} AS is_own,
+    EXISTS (SELECT FROM review_votes WHERE review_id = reviews.id AND user_id = ${viewerId}) AS has_voted,
+    EXISTS (SELECT FROM merchant_staff WHERE merchant_id = reviews.merchant_id AND user_id = ${viewerId})
+      AS is_viewer_staff`;
+}
+
+/** The columns of `ReviewRow`. `viewerId` is null for a guest. */
+export function buildReviewColumns(viewerId: string | null): Sql {
+  return sql`
+    reviews.*, ${buildMerchantReference(sql`reviews.merchant_id`)} AS merchant, ${buildViewerColumns(viewerId)},
+    (SELECT nickname FROM users WHERE id = reviews.user_id),
+    (SELECT avatar_media_id FROM users WHERE id = reviews.user_id),
+    (SELECT currency FROM merchants JOIN cities ON cities.id = city_id WHERE merchants.id = reviews.merchant_id),
+    (SELECT json_build_object('id', id, 'text', text, 'removalReason', removal_reason) FROM review_replies
+      WHERE review_id = reviews.id) AS reply`;
+}
+
+export function selectReviews(database: Database, reviewIds: string[], viewerId: string): Promise<ReviewRow[]> {
+  return queryRows(database, sql`SELECT ${buildReviewColumns(viewerId)} FROM reviews WHERE id = ANY (${reviewIds})`);
+}
+
+export function lockReview(
+  database: Database,
+  reviewId: string,
+  viewerId: string | null = null,
+): Promise<ReviewRow | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`SELECT ${buildReviewColumns(viewerId)} FROM reviews WHERE id = ${reviewId} FOR UPDATE`,
+  );
 }
 
 export function selectLatestOwnReview(
   database: Database,
   merchantId: string,
   userId: string,
-): Promise<Review | undefined> {
+): Promise<ReviewRow | undefined> {
   return queryOptionalRow(
     database,
     sql`
-    SELECT ${REVIEW_COLUMNS} FROM reviews WHERE merchant_id = ${merchantId} AND user_id = ${userId}
+    SELECT ${buildReviewColumns(userId)} FROM reviews WHERE merchant_id = ${merchantId} AND user_id = ${userId}
     ORDER BY created_at DESC LIMIT 1`,
   );
 }
 
-export function selectPublishedReviews(database: Database, merchantId: string, page: PageQuery): Promise<Page<Review>> {
-  return queryPage(
-    database,
-    sql`SELECT ${REVIEW_COLUMNS} FROM reviews WHERE merchant_id = ${merchantId} AND status = 'published'`,
-    page,
-  );
-}
-
-export function selectPendingReviews(database: Database, page: PageQuery): Promise<Page<Review>> {
-  return queryPage(database, sql`SELECT ${REVIEW_COLUMNS} FROM reviews WHERE status = 'pending'`, page, 'oldest');
-}
-
 export function insertReview(
   database: Database,
-  review: ReviewInput & { merchantId: string; userId: string },
+  { merchantId, userId, ...input }: ReviewInput & { merchantId: string; userId: string },
   now: Date,
-): Promise<Review> {
+): Promise<ReviewRow> {
   return queryRow(
     database,
     sql`
-    INSERT INTO reviews (merchant_id, user_id, stars, sub_scores, text, spend, created_at)
-    VALUES (${review.merchantId}, ${review.userId}, ${review.stars}, ${toJsonb(review.subScores)}, ${review.text},
-      ${review.spend}, ${now})
-    RETURNING ${REVIEW_COLUMNS}`,
+    INSERT INTO reviews
+      (merchant_id, user_id, stars, sub_scores, text, spend, media_ids, dishes, is_anonymous, is_verified, created_at)
+    VALUES (${merchantId}, ${userId}, ${input.stars}, ${toJsonb(input.subScores)}, ${input.text}, ${input.spend},
+      ${input.mediaIds}, ${input.dishes}, ${input.isAnonymous}, has_verifying_order(${userId}, ${merchantId}), ${now})
+    RETURNING ${buildReviewColumns(userId)}`,
   );
 }
 
-export function updateReviewContent(database: Database, reviewId: string, input: ReviewInput): Promise<Review> {
+export function updateReviewContent(database: Database, review: ReviewRow, input: ReviewInput): Promise<ReviewRow> {
   return queryRow(
     database,
     sql`
     UPDATE reviews SET stars = ${input.stars}, sub_scores = ${toJsonb(input.subScores)}, text = ${input.text},
-      spend = ${input.spend}, status = 'pending', rejection_reason = NULL, revision = revision + 1
-    WHERE id = ${reviewId} RETURNING ${REVIEW_COLUMNS}`,
+      spend = ${input.spend}, media_ids = ${input.mediaIds}, dishes = ${input.dishes},
+      is_anonymous = ${input.isAnonymous}, status = 'pending', rejection_reason = NULL, revision = revision + 1
+    WHERE id = ${review.id} RETURNING ${buildReviewColumns(review.userId)}`,
   );
 }
 
+/** Evaluates verification again, because an order that completed during the review's insertion did not see it. */
 export function updateReviewStatus(
   database: Database,
   reviewId: string,
-  status: Review['status'],
+  status: ContentStatus,
   reason?: RejectionReason,
-): Promise<Review> {
+): Promise<ReviewRow> {
   return queryRow(
     database,
     sql`
-    UPDATE reviews SET status = ${status}, rejection_reason = ${reason}
-    WHERE id = ${reviewId} RETURNING ${REVIEW_COLUMNS}`,
+    UPDATE reviews
+    SET status = ${status}, rejection_reason = ${reason}, is_verified = has_verifying_order(user_id, merchant_id)
+    WHERE id = ${reviewId} RETURNING ${buildReviewColumns(null)}`,
   );
 }
 

@@ -2,6 +2,7 @@ import type { PoolClient } from 'pg';
 import sql from 'sql-template-tag';
 import { executeStatement } from '../../infrastructure/database';
 import { lockMerchant } from '../merchants/queries';
+import { recomputeReviewStatistics } from './statisticsQueries';
 
 const MIN_SPEND_SAMPLE_COUNT = 3;
 
@@ -22,4 +23,5 @@ export async function recomputeMerchantRating(client: PoolClient, merchantId: st
       FROM reviews WHERE merchant_id = ${merchantId} AND status = 'published')
     WHERE id = ${merchantId}`,
   );
+  await recomputeReviewStatistics(client, merchantId);
 }

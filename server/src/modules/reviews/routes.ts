@@ -2,14 +2,24 @@ import { reviewEndpoints } from '@tandian/contracts';
 import type { ServerContext } from '../../infrastructure/context';
 import { registerEndpoint } from '../../infrastructure/http/registerEndpoint';
 import type { ServerModule } from '../../infrastructure/serverModule';
-import { selectPublishedReviews } from './queries';
+import { saveReply, setHelpfulVote } from './feedbackService';
+import { selectOwnReviews, selectPublishedReviews } from './listQueries';
+import { listReviewPhotos } from './overviewService';
 import { createReview, deleteReview, getOwnReview, updateReview } from './service';
+import { toReviewPage } from './toReview';
 
 export function createReviewsModule(context: ServerContext): ServerModule {
+  const { pool } = context;
   return {
     registerRoutes(api) {
-      registerEndpoint(api, reviewEndpoints.listReviews, ({ params, query }) =>
-        selectPublishedReviews(context.pool, params.merchantId, query),
+      registerEndpoint(api, reviewEndpoints.listReviews, async ({ actor, params, query }) =>
+        toReviewPage(context, await selectPublishedReviews(pool, params.merchantId, actor?.id ?? null, query)),
+      );
+      registerEndpoint(api, reviewEndpoints.listReviewPhotos, ({ actor, params, query }) =>
+        listReviewPhotos(context, params.merchantId, actor?.id ?? null, query),
+      );
+      registerEndpoint(api, reviewEndpoints.listOwnReviews, async ({ actor, query }) =>
+        toReviewPage(context, await selectOwnReviews(pool, actor.id, query)),
       );
       registerEndpoint(api, reviewEndpoints.createReview, ({ actor, params, body }) =>
         createReview(context, actor, params.merchantId, body),
@@ -22,6 +32,12 @@ export function createReviewsModule(context: ServerContext): ServerModule {
       );
       registerEndpoint(api, reviewEndpoints.deleteReview, ({ actor, params }) =>
         deleteReview(context, actor.id, params.reviewId),
+      );
+      registerEndpoint(api, reviewEndpoints.setHelpfulVote, ({ actor, params, body }) =>
+        setHelpfulVote(context, actor.id, params.reviewId, body.isHelpful),
+      );
+      registerEndpoint(api, reviewEndpoints.saveReviewReply, ({ actor, params, body }) =>
+        saveReply(context, params.merchantId, { reviewId: params.reviewId, userId: actor.id, text: body.text }),
       );
     },
   };

@@ -1,0 +1,1 @@
+export { ConsoleReviewsScreen as default } from '@/components/screens/reviews/ConsoleReviewsScreen';

@@ -1,0 +1,18 @@
+export const media = {
+  gallery: 'Photos and videos',
+  photos: 'Photos',
+  videos: 'Videos',
+  photo: 'Photo {{number}}',
+  optionalPhoto: 'Photo (optional)',
+  addPhotos_one: 'Add photo',
+  addPhotos_other: 'Add photos',
+  removePhoto: 'Remove photo {{number}}',
+  uploading: 'Uploading {{percent}}%',
+  retryUpload: 'Retry upload',
+  uploadsUnfinished: 'Some photos haven’t uploaded yet. Wait, retry or remove them.',
+  expired: 'Expired',
+  fromMerchant: 'From the merchant',
+  fromReviews: 'From reviews',
+  empty: 'No photos from reviews yet.',
+  emptyHint: 'Add yours when you write a review.',
+};
