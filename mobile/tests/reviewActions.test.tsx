@@ -29,6 +29,20 @@ it('sends a report to the moderation queue', async () => {
   expect(await server.fetchModerationQueue('reports')).toMatchObject([{ reason: 'advertising' }]);
 });
 
+it('opens the menu that a guest pressed after they sign in', async () => {
+  const { merchantId } = await server.createPublishedReview(await server.createMerchant());
+  await renderApp(`/merchants/${merchantId}/reviews`);
+  await pressButton('Review options');
+
+  await fillField('Phone number', '138 0013 8000');
+  await pressButton('Send code');
+  await screen.findByLabelText('6-digit code');
+  await fillField('6-digit code', server.getSignInCode('+8613800138000'));
+  await pressButton('Sign in');
+
+  expect(await screen.findByRole('button', { name: 'Report review' })).toBeOnTheScreen();
+});
+
 it('lists a blocked author in settings', async () => {
   const { restartApp } = await openReviewList();
 
