@@ -112,9 +112,10 @@ export function buildMatchCondition(criteria: SearchCriteria, scope: MatchScope 
     conditions.push(buildOpenNowCondition(criteria));
   }
   if (hasDeals) {
+    // OFFSET 0 keeps this a check on each row. As a join it is underestimated, and every seller in the city is read.
     conditions.push(sql`'deals' = ANY (services) AND EXISTS (
       SELECT FROM deals
-      WHERE merchant_id = merchants.id AND stock > 0 AND is_deal_on_sale(deals, '{deals}', ${now}))`);
+      WHERE merchant_id = merchants.id AND stock > 0 AND is_deal_on_sale(deals, '{deals}', ${now}) OFFSET 0)`);
   }
   if (bounds) {
     conditions.push(buildBoundsCondition(bounds, Boolean(query || categoryId)));
