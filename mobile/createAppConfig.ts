@@ -1,10 +1,10 @@
 import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { THEME_COLORS } from './constants/theme';
+import { addPaymentConfig } from './plugins/addPaymentConfig';
 import { mapPlugins } from './plugins/mapPlugins';
 import { mediaPlugins } from './plugins/mediaPlugins';
 import { notificationPlugins } from './plugins/notificationPlugins';
-import { paymentPlugins } from './plugins/paymentPlugins';
 
 interface AppIdentity {
   name: string;
@@ -18,7 +18,7 @@ function getAssetPath(fileName: string): string {
 }
 
 export function createAppConfig({ name, applicationId, apiUrl }: AppIdentity): ExpoConfig {
-  return {
+  const config: ExpoConfig = {
     name,
     slug: 'tandian',
     version: '1.0.0',
@@ -57,8 +57,8 @@ export function createAppConfig({ name, applicationId, apiUrl }: AppIdentity): E
       ...mapPlugins,
       ...mediaPlugins,
       ...notificationPlugins,
-      ...paymentPlugins,
     ],
     extra: { apiUrl },
   };
+  return addPaymentConfig(config, process.env);
 }

@@ -3,6 +3,7 @@ import { dealSchema } from './deals';
 import type { Endpoint } from './endpoint';
 import { photoLinkSchema } from './media';
 import { merchantSchema } from './merchants';
+import { promotionsSchema } from './promotions';
 import { reviewOverviewSchema } from './reviews';
 import { videoSchema } from './videos';
 
@@ -10,6 +11,7 @@ import { videoSchema } from './videos';
 const merchantPageSchema = merchantSchema.extend({
   ...reviewOverviewSchema.shape,
   deals: z.array(dealSchema),
+  promotions: promotionsSchema,
   /** The merchant's own photos. */
   photos: z.array(photoLinkSchema),
   videos: z.array(videoSchema),

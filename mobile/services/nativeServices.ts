@@ -5,8 +5,8 @@ import type { DeviceServices } from './deviceServices';
 import { nativeLocation } from './location';
 import { nativeMap } from './map/nativeMap';
 import { nativeMedia } from './media/nativeMedia';
+import { createNativePaymentLauncher } from './nativePaymentLauncher';
 import { nativeNotifications } from './notifications/nativeNotifications';
-import { nativePaymentLauncher } from './paymentLauncher';
 import { createSocketPushGateway } from './push/socketPushGateway';
 import { nativeSecureStorage } from './secureStorage';
 
@@ -18,7 +18,7 @@ export const nativeServices: DeviceServices = {
   location: nativeLocation,
   camera: nativeCamera,
   DateTimePicker: NativeDateTimePicker,
-  paymentLauncher: nativePaymentLauncher,
+  paymentLauncher: createNativePaymentLauncher(Constants.expoConfig?.extra?.wechatUniversalLink),
   map: nativeMap,
   media: nativeMedia,
   push: createSocketPushGateway(apiUrl),

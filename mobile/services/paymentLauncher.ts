@@ -8,16 +8,9 @@ export interface PaymentLauncher {
   launchPayment(orderId: string, parameters: PaymentParameters): Promise<LaunchResult>;
 }
 
-export const nativePaymentLauncher: PaymentLauncher = {
-  async launchPayment(_orderId, parameters) {
-    if (parameters.method === 'alipay') {
-      const { default: Alipay } = await import('@uiw/react-native-alipay');
-      const { resultStatus } = await Alipay.alipay(parameters.orderString);
-      return resultStatus === '4000' ? 'failed' : 'returned';
-    }
-    const wechat = await import('expo-native-wechat');
-    await wechat.registerApp({ appid: parameters.appId });
-    await wechat.requestPayment(parameters);
-    return 'returned';
-  },
-};
+/** WeChat returns on its app id as a scheme or under the universal link. Alipay returns to the host `safepay`. */
+const RETURN_LINK_PATTERN = /^wx[0-9a-f]{16}:|\/wx[0-9a-f]{16}\/|^alipay\d+:|^[\w.+-]+:\/\/safepay\b/;
+
+export function isPaymentReturnLink(url: string): boolean {
+  return RETURN_LINK_PATTERN.test(url);
+}

@@ -52,3 +52,27 @@ it('continues the payment of an order from an earlier launch', async () => {
 
   expect(await screen.findByLabelText('Voucher QR code')).toBeOnTheScreen();
 });
+
+it('refunds an unused voucher after confirmation', async () => {
+  const user = await server.createUser();
+  const [voucher] = await server.buyDeal(user, await server.createDeal());
+  await renderApp(`/vouchers/${voucher.id}`, { user });
+
+  await pressButton('Refund ¥168.00');
+  await pressButton('Yes, refund');
+
+  expect(await screen.findByText(/refund is on its way/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Voucher QR code')).toBeNull();
+});
+
+it('cancels an unpaid order from the orders list', async () => {
+  const user = await server.createUser();
+  await server.createDealOrder(user, await server.createDeal());
+  await renderApp('/orders', { user });
+
+  await pressButton('Signature set for two');
+  await pressButton('Cancel');
+  await pressButton('Cancel order');
+
+  expect(await screen.findAllByText('Cancelled')).not.toHaveLength(0);
+});

@@ -16,6 +16,8 @@ import { useFormatters } from '@/hooks/app/useFormatters';
 import { useCheckout } from '@/hooks/orders/useCheckout';
 import { usePayMethods } from '@/hooks/orders/usePayment';
 import { translateError } from '@/utils/translateError';
+import { RedPacketPicker } from './RedPacketPicker';
+import { RemovedPacketNotice } from './RemovedPacketNotice';
 
 interface CheckoutProps {
   selection: OrderSelection;
@@ -31,13 +33,13 @@ export function Checkout({ selection, footnote, onOrderCreated, children }: Chec
   const { t } = useTranslation();
   const { formatExactPrice } = useFormatters();
   const { selectedMethod } = usePayMethods();
-  const { quote, submitOrder, isSubmitting, submitError } = useCheckout(selection, onOrderCreated);
+  const { quote, selectRedPacket, submitOrder, isSubmitting, submitError } = useCheckout(selection, onOrderCreated);
   const amounts = quote.isError ? undefined : quote.data;
   const error = quote.error ?? submitError;
 
   function handlePay() {
     if (amounts && selectedMethod) {
-      submitOrder({ ...selection, expectedTotal: amounts.total }, selectedMethod);
+      submitOrder({ ...selection, redPacketId: amounts.redPacketId, expectedTotal: amounts.total }, selectedMethod);
     }
   }
 
@@ -68,7 +70,13 @@ export function Checkout({ selection, footnote, onOrderCreated, children }: Chec
       {children}
       {amounts && (
         <Card>
-          <PriceBreakdown amounts={amounts} />
+          <PriceBreakdown
+            amounts={amounts}
+            redPacketLine={
+              amounts.redPackets.length > 0 && <RedPacketPicker quote={amounts} onSelect={selectRedPacket} />
+            }
+          />
+          <RemovedPacketNotice quote={amounts} />
         </Card>
       )}
       {quote.isLoading && <Skeleton rowCount={1} />}

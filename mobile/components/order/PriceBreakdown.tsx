@@ -1,4 +1,5 @@
 import type { OrderAmounts } from '@tandian/contracts';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from '@/components/ui/Divider';
@@ -25,9 +26,11 @@ export function AmountLine({ label, amount, currency, weight, tone }: AmountLine
   );
 }
 
-export function PriceBreakdown({ amounts }: { amounts: OrderAmounts }) {
+/** `redPacketLine` replaces the plain line of the red packet. */
+export function PriceBreakdown({ amounts, redPacketLine }: { amounts: OrderAmounts; redPacketLine?: ReactNode }) {
   const { t } = useTranslation();
-  const { currency, subtotal, deliveryFee, discount, total } = amounts;
+  const { currency, subtotal, deliveryFee, redPacketAmount, total } = amounts;
+  const discount = amounts.discount - redPacketAmount;
   return (
     <>
       <AmountLine label={t('checkout.subtotal')} amount={subtotal} currency={currency} />
@@ -35,6 +38,10 @@ export function PriceBreakdown({ amounts }: { amounts: OrderAmounts }) {
       {discount > 0 && (
         <AmountLine label={t('checkout.discount')} amount={-discount} currency={currency} tone="accent" />
       )}
+      {redPacketLine ||
+        (redPacketAmount > 0 && (
+          <AmountLine label={t('redPackets.name')} amount={-redPacketAmount} currency={currency} tone="accent" />
+        ))}
       <Divider />
       <AmountLine label={t('checkout.total')} amount={total} currency={currency} weight="bold" />
     </>

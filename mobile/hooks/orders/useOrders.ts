@@ -1,5 +1,5 @@
-import { orderEndpoints } from '@tandian/contracts';
-import { useEndpointQuery } from '../api/useEndpoint';
+import { orderEndpoints, type OrderStatus } from '@tandian/contracts';
+import { useEndpointMutation, useEndpointPages, useEndpointQuery } from '../api/useEndpoint';
 
 const POLL_INTERVAL_MS = 5000;
 
@@ -17,4 +17,12 @@ export function useOrder(orderId: string) {
 
 export function useUnpaidOrders() {
   return useEndpointQuery(orderEndpoints.listOrders, { query: { status: 'created' } });
+}
+
+export function useOrders(status: OrderStatus | undefined) {
+  return useEndpointPages(orderEndpoints.listOrders, { query: { status } });
+}
+
+export function useCancelOrder() {
+  return useEndpointMutation(orderEndpoints.cancelOrder);
 }

@@ -23,3 +23,7 @@ export function useVoucher(voucherId: string) {
 export function useRedeemVoucher() {
   return useEndpointMutation(voucherEndpoints.redeemVoucher, { meta: { isErrorHandled: true } });
 }
+
+export function useRefundVoucher() {
+  return useEndpointMutation(voucherEndpoints.refundVoucher);
+}

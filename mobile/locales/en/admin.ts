@@ -2,5 +2,8 @@ export const admin = {
   title: 'Admin console',
   tools: {
     moderation: 'Moderation',
+    'failed-refunds': 'Failed refunds',
+    orders: 'Orders',
+    campaigns: 'Campaigns and events',
   },
 };

@@ -34,4 +34,7 @@ export const common = {
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you entered hasn’t been saved.',
   discard: 'Discard',
+  dateOf: '{{label}}, date',
+  timeOf: '{{label}}, time',
+  remove: 'Remove {{name}}',
 };

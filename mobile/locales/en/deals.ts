@@ -38,5 +38,9 @@ export const deals = {
     validTo: 'Valid to',
     termsPlaceholder: 'What’s included, and when it can be used',
     listedHint: 'Changes never affect vouchers already sold.',
+    timeLimited: 'Time-limited sale',
+    timeLimitedHint: 'Tandian can feature it in an event.',
   },
+  saleStarts: 'Sale starts {{time}}',
+  saleEnds: 'Sale ends {{time}}',
 };

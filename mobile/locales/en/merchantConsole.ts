@@ -5,6 +5,11 @@ export const merchantConsole = {
     bookings: 'Bookings',
     queue: 'Queue',
     reviews: 'Reviews',
+    receipts: 'Bill payments',
+    'pay-code': 'Payment QR code',
+    members: 'Look up a member',
+    promotions: 'Promotions',
+    'membership-levels': 'Membership levels',
   },
   servicesHint: 'Customers see only the services that you switch on.',
   services: {

@@ -24,4 +24,7 @@ export const vouchers = {
     notVoucher: 'That QR code isn’t a Tandian voucher.',
     cameraDenied: 'Scanning needs the camera. You can type the code instead.',
   },
+  refundTitle: 'Refund this voucher?',
+  refundMessage: 'It stops working at once, and the money goes back the way you paid.',
+  refundableUntil: 'Refundable until {{time}}',
 };

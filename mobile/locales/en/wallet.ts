@@ -3,4 +3,9 @@ export const wallet = {
   headingAccent: 'wallet',
   guestTitle: 'Your vouchers live here.',
   guestHint: 'Sign in to see them.',
+  tabs: {
+    vouchers: 'Vouchers',
+    redPackets: 'Red packets',
+    cards: 'Cards',
+  },
 };

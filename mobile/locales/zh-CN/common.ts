@@ -36,4 +36,7 @@ export const common: Translations['common'] = {
   discardTitle: '放弃已填写的内容？',
   discardMessage: '你填写的内容还没有保存。',
   discard: '放弃',
+  dateOf: '{{label}}日期',
+  timeOf: '{{label}}时间',
+  remove: '移除{{name}}',
 };

@@ -40,5 +40,9 @@ export const deals: Translations['deals'] = {
     validTo: '截止日期',
     termsPlaceholder: '包含的内容和可用时段',
     listedHint: '修改或下架不影响已售出的券。',
+    timeLimited: '限时抢购',
+    timeLimitedHint: '可被选入探店的促销活动。',
   },
+  saleStarts: '{{time}} 开抢',
+  saleEnds: '{{time}} 截止',
 };

@@ -7,6 +7,11 @@ export const merchantConsole: Translations['merchantConsole'] = {
     bookings: '预订管理',
     queue: '排队叫号',
     reviews: '评价回复',
+    receipts: '买单记录',
+    'pay-code': '收款码',
+    members: '会员查询',
+    promotions: '优惠设置',
+    'membership-levels': '会员等级',
   },
   servicesHint: '顾客只会看到你已开通的服务。',
   services: {

@@ -26,4 +26,7 @@ export const vouchers: Translations['vouchers'] = {
     notVoucher: '这不是探店的券二维码。',
     cameraDenied: '扫码需要相机权限，也可以手动输入券码。',
   },
+  refundTitle: '退掉这张券？',
+  refundMessage: '券将立即失效，款项原路退回。',
+  refundableUntil: '{{time}} 前可退',
 };

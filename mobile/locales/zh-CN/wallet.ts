@@ -5,4 +5,9 @@ export const wallet: Translations['wallet'] = {
   headingAccent: '卡包',
   guestTitle: '你的券都在这里。',
   guestHint: '登录后查看。',
+  tabs: {
+    vouchers: '券',
+    redPackets: '红包',
+    cards: '会员卡',
+  },
 };

@@ -1,12 +1,20 @@
 import { router } from 'expo-router';
+import Gift from 'lucide-react-native/icons/gift';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 
 /** `path` is the route under `/admin`, and the key of the tool's label. */
-const ADMIN_TOOLS = [{ path: 'moderation', icon: ShieldCheck }] as const;
+const ADMIN_TOOLS = [
+  { path: 'moderation', icon: ShieldCheck },
+  { path: 'failed-refunds', icon: Undo2 },
+  { path: 'orders', icon: ReceiptText },
+  { path: 'campaigns', icon: Gift },
+] as const;
 
 export function AdminHomeScreen() {
   const { t } = useTranslation();

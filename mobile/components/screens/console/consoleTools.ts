@@ -1,7 +1,12 @@
 import type { ManagedMerchant, MerchantService, StaffRole } from '@tandian/contracts';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Medal from 'lucide-react-native/icons/medal';
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Tag from 'lucide-react-native/icons/tag';
 import Ticket from 'lucide-react-native/icons/ticket';
 import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import Users from 'lucide-react-native/icons/users';
@@ -20,8 +25,13 @@ interface ConsoleTool {
 const CONSOLE_TOOLS: ConsoleTool[] = [
   { path: 'bookings', icon: CalendarCheck, role: 'staff', services: ['booking'] },
   { path: 'queue', icon: Users, role: 'staff', services: ['queue'] },
+  { path: 'receipts', icon: ReceiptText, role: 'staff', services: ['scan_pay'] },
+  { path: 'pay-code', icon: QrCode, role: 'staff', services: ['scan_pay'] },
+  { path: 'members', icon: CreditCard, role: 'staff', services: ['membership'] },
   { path: 'reviews', icon: MessageSquare, role: 'staff' },
   { path: 'deals', icon: Ticket, role: 'owner', services: ['deals'] },
+  { path: 'promotions', icon: Tag, role: 'owner', services: ['scan_pay', 'takeout'] },
+  { path: 'membership-levels', icon: Medal, role: 'owner', services: ['membership'] },
   { path: 'services', icon: ToggleRight, role: 'owner' },
 ];
 

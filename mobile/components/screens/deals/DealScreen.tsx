@@ -2,9 +2,11 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Package from 'lucide-react-native/icons/package';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Ticket from 'lucide-react-native/icons/ticket';
+import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BuyButton } from '@/components/deal/BuyButton';
+import { useSaleWindowLabel } from '@/components/deal/useSaleWindowLabel';
 import { MerchantRow } from '@/components/merchant/MerchantRow';
 import { Badge } from '@/components/ui/Badge';
 import { Heading } from '@/components/ui/Heading';
@@ -23,6 +25,7 @@ export function DealScreen({ dealId }: { dealId: string }) {
   const { formatDate, formatPrice } = useFormatters();
   const query = useDeal(dealId);
   const deal = query.data;
+  const saleWindowLabel = useSaleWindowLabel(deal);
   if (!deal) {
     return <PendingScreen title={t('deals.detailTitle')} query={query} />;
   }
@@ -43,6 +46,7 @@ export function DealScreen({ dealId }: { dealId: string }) {
         )}
       </View>
       <RowGroup>
+        {saleWindowLabel ? <Row icon={Timer} tone="accent" title={saleWindowLabel} /> : null}
         <MerchantRow merchant={deal.merchant} />
         <Row
           icon={CalendarDays}

@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
+import { CampaignBanners } from '@/components/campaign/CampaignBanners';
 import { MerchantTile } from '@/components/merchant/MerchantTile';
 import { UnpaidOrders } from '@/components/order/UnpaidOrders';
 import { LiveTickets } from '@/components/queue/LiveTickets';
@@ -58,6 +59,7 @@ export function HomeScreen() {
           <>
             <HomeHeader cityName={cityName} />
             <CategoryGrid />
+            <CampaignBanners />
             <LiveTickets />
             <UnpaidOrders />
             <ForYouSection />

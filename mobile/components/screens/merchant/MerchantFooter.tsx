@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 
 export function MerchantFooter({ merchant }: { merchant: MerchantPage }) {
   const { t } = useTranslation();
+  const basisPoints = merchant.promotions.scanDiscountBasisPoints;
   if (merchant.isStaff) {
     return (
       <Button
@@ -27,6 +28,14 @@ export function MerchantFooter({ merchant }: { merchant: MerchantPage }) {
         label={t('merchant.review')}
         onPress={() => router.push(`/merchants/${merchant.id}/write-review`)}
       />
+      {merchant.services.includes('scan_pay') && (
+        <Button
+          className="flex-1 px-3"
+          label={basisPoints ? t('scan.payWithDiscount', { percentage: basisPoints / 100 }) : t('scan.payBill')}
+          needsNetwork
+          onPress={() => router.push(`/merchants/${merchant.id}/pay`)}
+        />
+      )}
     </View>
   );
 }

@@ -43,7 +43,10 @@ function UnpaidOrder({ order }: { order: Order }) {
     <Screen title={t('payment.title')} footer={footer}>
       <Card className="items-center py-6">
         <Text variant="caption" className="text-center">
-          {joinDetails(getMerchantName(order.merchant), order.title)}
+          {joinDetails(
+            getMerchantName(order.merchant),
+            order.type === 'scan_pay' ? t('scan.billPayment') : order.title,
+          )}
         </Text>
         <Text variant="title">{formatExactPrice(order.total, order.currency)}</Text>
         <Badge tone="warning" label={t('payment.timeLeft', { time: countdown.text })} />
@@ -64,7 +67,7 @@ function PaidOrderRedirect({ order }: { order: Order }) {
     return <PendingScreen query={vouchers} />;
   }
   const firstVoucher = vouchers.data.items.find((voucher) => voucher.unitIndex === 0);
-  return <Redirect href={firstVoucher ? `/vouchers/${firstVoucher.id}` : '/wallet'} />;
+  return <Redirect href={firstVoucher ? `/vouchers/${firstVoucher.id}` : `/orders/${order.id}`} />;
 }
 
 export function PaymentScreen({ orderId }: { orderId: string }) {

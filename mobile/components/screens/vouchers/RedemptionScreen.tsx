@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { TextField } from '@/components/ui/form/TextField';
+import { CodeField } from '@/components/ui/form/CodeField';
 import { Heading } from '@/components/ui/Heading';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
@@ -93,14 +93,11 @@ export function RedemptionScreen() {
   return (
     <Screen title={t('vouchers.redemption.title')} footer={footer}>
       <Scanner onScan={handleScan} deniedMessage={t('vouchers.redemption.cameraDenied')} />
-      <TextField
+      <CodeField
         control={form.control}
         name="code"
         label={t('vouchers.redemption.code')}
         hint={t('vouchers.redemption.codeHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        keyboardType="ascii-capable"
       />
     </Screen>
   );

@@ -1,12 +1,15 @@
 import { formatCode } from '@tandian/contracts';
+import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import FileText from 'lucide-react-native/icons/file-text';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MerchantRow } from '@/components/merchant/MerchantRow';
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { QrCode } from '@/components/ui/QrCode';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -17,6 +20,7 @@ import { useFormatters } from '@/hooks/app/useFormatters';
 import { useVoucher } from '@/hooks/vouchers/useVouchers';
 import { copyText } from '@/utils/copyText';
 import { joinDetails } from '@/utils/joinDetails';
+import { RefundButton } from './RefundButton';
 
 export function VoucherScreen({ voucherId }: { voucherId: string }) {
   const { t } = useTranslation();
@@ -29,9 +33,14 @@ export function VoucherScreen({ voucherId }: { voucherId: string }) {
   const { code, unitIndex, unitCount } = voucher;
   const isUnused = voucher.status === 'unused';
   return (
-    <Screen title={t('vouchers.title')} query={query}>
+    <Screen title={t('vouchers.title')} query={query} footer={isUnused && <RefundButton voucher={voucher} />}>
       <Card className="items-center py-5">
         <Heading className="text-center">{voucher.title}</Heading>
+        {voucher.subtitle ? (
+          <Text weight="medium" className="text-center">
+            {voucher.subtitle}
+          </Text>
+        ) : null}
         <Text variant="caption" className="text-center">
           {joinDetails(
             getMerchantName(voucher.merchant),
@@ -54,9 +63,11 @@ export function VoucherScreen({ voucherId }: { voucherId: string }) {
         </View>
         <VoucherStatusBadge voucher={voucher} className="rounded-full px-3 py-2" />
       </Card>
+      {voucher.refundStatus && <Notice message={t(`orders.refundStatus.${voucher.refundStatus}`)} />}
       <RowGroup>
         <MerchantRow merchant={voucher.merchant} />
         {voucher.terms ? <Row icon={FileText} title={t('deals.terms')} subtitle={voucher.terms} /> : null}
+        <Row icon={ReceiptText} title={t('orders.view')} onPress={() => router.push(`/orders/${voucher.orderId}`)} />
       </RowGroup>
     </Screen>
   );

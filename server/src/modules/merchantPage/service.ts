@@ -4,6 +4,7 @@ import { selectDealsOnSale } from '../deals/queries';
 import { buildPhotoLink } from '../media/urls';
 import { isMerchantSaved } from '../merchants/saveQueries';
 import { getMerchant } from '../merchants/service';
+import { selectPromotions } from '../promotions/queries';
 import { getReviewOverview } from '../reviews/overviewService';
 import { listVideos } from '../videos/service';
 
@@ -16,7 +17,8 @@ export async function getMerchantPage(
 ): Promise<MerchantPage> {
   const merchant = await getMerchant(context.pool, merchantId);
   const hasClasses = merchant.categoryIds.includes('education');
-  const [deals, reviewOverview, videos, classVideos, isSaved] = await Promise.all([
+  const [promotions, deals, reviewOverview, videos, classVideos, isSaved] = await Promise.all([
+    selectPromotions(context.pool, merchantId),
     selectDealsOnSale(context.pool, merchantId, context.clock.now()),
     getReviewOverview(context, actor, merchant),
     listVideos(context, actor, merchantId, { kind: 'user', limit: VIDEO_COUNT }),
@@ -28,6 +30,7 @@ export async function getMerchantPage(
     ...reviewOverview,
     phoneMasked: merchant.phone && maskPhone(merchant.phone),
     deals,
+    promotions,
     photos: merchant.photoMediaIds.map((mediaId) => buildPhotoLink(context, mediaId, 'public')),
     videos: videos.items,
     classVideos: classVideos.items,

@@ -1,0 +1,1 @@
+export { ManagedCampaignsScreen as default } from '@/components/screens/campaigns/ManagedCampaignsScreen';

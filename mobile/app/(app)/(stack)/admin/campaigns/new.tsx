@@ -1,0 +1,1 @@
+export { CampaignEditorScreen as default } from '@/components/screens/campaigns/CampaignEditorScreen';

@@ -1,0 +1,1 @@
+export { FailedRefundsScreen as default } from '@/components/screens/adminOrders/FailedRefundsScreen';

@@ -1,0 +1,1 @@
+export { MemberLookupScreen as default } from '@/components/screens/memberships/MemberLookupScreen';

@@ -1,0 +1,1 @@
+export { MembershipLevelsScreen as default } from '@/components/screens/memberships/MembershipLevelsScreen';

@@ -1,0 +1,1 @@
+export { PayCodeScreen as default } from '@/components/screens/scan/PayCodeScreen';

@@ -1,3 +1,0 @@
-import type { FeaturePlugins } from './featurePlugins';
-
-export const paymentPlugins: FeaturePlugins = [];
