@@ -8,6 +8,7 @@ import { createDevOverlay } from '../app/DevOverlay';
 import { fakePaymentLauncher } from '../app/fakePaymentApp';
 import { browserCamera } from './standIns/camera';
 import { BrowserDateTimePicker } from './standIns/dateTimePicker';
+import { browserFileSharing } from './standIns/fileSharing';
 import { browserMap } from './standIns/map';
 import { browserMedia } from './standIns/media';
 import { browserNotifications } from './standIns/notifications';
@@ -23,7 +24,7 @@ const services: DeviceServices = {
   camera: browserCamera,
   DateTimePicker: BrowserDateTimePicker,
   paymentLauncher: fakePaymentLauncher,
-  map: browserMap,
+  fileSharing: browserFileSharing, map: browserMap,
   media: browserMedia,
   push: createSocketPushGateway(apiUrl),
   notifications: browserNotifications,

@@ -50,7 +50,9 @@ export async function startDevServer({
   context.config.publicUrl = url;
 
   async function stopServer(): Promise<void> {
-    const closing = server.close();
+    // Requests that are cut off below would each log an error.
+context.logger.level = 'silent';
+const closing = server.close();
     server.httpServer.closeAllConnections();
     await closing;
     await context.pool.end();

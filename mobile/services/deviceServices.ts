@@ -1,3 +1,4 @@
+import type { FileSharing } from './fileSharing';
 import { createContext, use } from 'react';
 import type { CameraService } from './camera';
 import type { DateTimePicker } from './dateTimePicker';
@@ -17,7 +18,8 @@ export interface DeviceServices {
   camera: CameraService;
   DateTimePicker: DateTimePicker;
   paymentLauncher: PaymentLauncher;
-  map: MapService;
+  fileSharing: FileSharing;
+map: MapService;
   media: MediaService;
   push: PushGateway;
   notifications: NotificationService;

@@ -1,3 +1,4 @@
+import { nativeFileSharing } from './fileSharing';
 import Constants from 'expo-constants';
 import { nativeCamera } from './camera';
 import { NativeDateTimePicker } from './dateTimePicker';
@@ -19,7 +20,7 @@ export const nativeServices: DeviceServices = {
   camera: nativeCamera,
   DateTimePicker: NativeDateTimePicker,
   paymentLauncher: createNativePaymentLauncher(Constants.expoConfig?.extra?.wechatUniversalLink),
-  map: nativeMap,
+  fileSharing: nativeFileSharing, map: nativeMap,
   media: nativeMedia,
   push: createSocketPushGateway(apiUrl),
   notifications: nativeNotifications,

@@ -1,5 +1,6 @@
+import { once } from 'node:events';
 import { createServer as createHttpServer, type RequestListener, type Server } from 'node:http';
-import { promisify } from 'node:util';
+
 import { authorizeRequest } from './authorizeRequest';
 import { createModules, createOrderContext } from './createModules';
 import type { ServerContext } from './infrastructure/context';
@@ -14,6 +15,16 @@ export interface TandianServer {
   jobRunner: JobRunner;
   /** Stops accepting work, and waits for running requests and jobs. */
   close(): Promise<void>;
+}
+
+const DRAIN_CHECK_INTERVAL_MS = 50;
+
+/** A keep-alive connection is closed as soon as its running request has finished. */
+async function drainHttpServer(httpServer: Server): Promise<void> {
+  httpServer.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
+  const timer = setInterval(() => httpServer.closeIdleConnections(), DRAIN_CHECK_INTERVAL_MS);
+  await once(httpServer.close(), 'close');
+  clearInterval(timer);
 }
 
 /** `wrapApp` lets an entry point put its own middleware in front of the API. */
@@ -31,7 +42,7 @@ export async function createServer(
     httpServer,
     jobRunner,
     async close() {
-      await Promise.all([promisify(httpServer.close.bind(httpServer))(), jobRunner.stop(), pushDelivery.stop()]);
+      await Promise.all([drainHttpServer(httpServer), jobRunner.stop(), pushDelivery.stop()]);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { createMetricsServer } from './infrastructure/metrics';
 import { once } from 'node:events';
 import { createServer } from './createServer';
 import { createFileMediaStorage, mediaSettingsSchema } from './gateways/mediaStorage/fileMediaStorage';
@@ -39,12 +40,17 @@ async function main(): Promise<void> {
       mediaStorage: createFileMediaStorage(settings.MEDIA_DIRECTORY),
     },
   });
-  await server.jobRunner.start();
+  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+const metricsServer = createMetricsServer(server.httpServer, pool);
+if (settings.METRICS_PORT !== undefined) { await once(metricsServer.listen(settings.METRICS_PORT, settings.METRICS_HOST), 'listening'); }
+await server.jobRunner.start();
   await once(server.httpServer.listen(settings.PORT, settings.HOST), 'listening');
-  logger.info({ address: server.httpServer.address() }, 'listening');
+  logger.info({ address: server.httpServer.address(), metricsAddress: metricsServer.address() }, 'listening');
 
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  await server.close();
+  await stopSignal;
+logger.info('draining');
+await server.close();
+metricsServer.close();
   await pool.end();
 }
 

@@ -6,7 +6,7 @@ import type { Logger } from 'pino';
 import { createWorkerLogger } from './infrastructure/jobs';
 import { loadReferenceCities } from './modules/cities/service';
 
-// Both src/ and dist/ are siblings of these directories.
+// These directories are beside src/ in the checkout, and beside bin/ in the build.
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 const CITIES_FILE = fileURLToPath(new URL('../data/cities.csv', import.meta.url));
 

@@ -10,6 +10,7 @@ export const merchantConsole = {
     members: 'Look up a member',
     promotions: 'Promotions',
     'membership-levels': 'Membership levels',
+    statement: 'Statement',
   },
   servicesHint: 'Customers see only the services that you switch on.',
   services: {
@@ -32,4 +33,5 @@ export const merchantConsole = {
     film: 'Sell seats for showtimes',
     hotel: 'Sell nightly and hourly stays',
   },
+  switchBranch: 'Switch branch',
 };

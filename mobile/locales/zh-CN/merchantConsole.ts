@@ -12,6 +12,7 @@ export const merchantConsole: Translations['merchantConsole'] = {
     members: '会员查询',
     promotions: '优惠设置',
     'membership-levels': '会员等级',
+    statement: '对账单',
   },
   servicesHint: '顾客只会看到你已开通的服务。',
   services: {
@@ -34,4 +35,5 @@ export const merchantConsole: Translations['merchantConsole'] = {
     film: '按场次选座售票',
     hotel: '出售全日房和钟点房',
   },
+  switchBranch: '切换门店',
 };

@@ -31,13 +31,16 @@ export function createJsonSetting<Schema extends z.ZodType>(schema: Schema) {
     .pipe(schema);
 }
 
+const portSetting = z.coerce.number().int().min(0).max(65_535);
 export const httpUrlSetting = z.url({ protocol: /^https?$/ });
 
 export const databaseSettingsSchema = z.object({ DATABASE_URL: z.string() });
 
 export const serverSettingsSchema = databaseSettingsSchema.extend({
   HOST: z.string().default('0.0.0.0'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  PORT: portSetting.default(4000),
+METRICS_HOST: z.string().default('127.0.0.1'),
+METRICS_PORT: portSetting.optional(),
   PUBLIC_URL: httpUrlSetting,
   AUTH_SECRET: z.string().min(32),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),

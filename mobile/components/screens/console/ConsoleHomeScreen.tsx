@@ -1,3 +1,9 @@
+import { PAYMENT_CURRENCY } from '@tandian/contracts';
+import { useQueryClient } from '@tanstack/react-query';
+import { QueryView } from '@/components/ui/QueryView';
+import { useMerchantActivity } from '@/hooks/console/useStatement';
+import { ActivityTiles } from './ActivityTiles';
+import { BranchSwitcher } from './BranchSwitcher';
 import { router } from 'expo-router';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
@@ -15,13 +21,15 @@ export function ConsoleHomeScreen() {
   const { t } = useTranslation();
   const { getMerchantName } = useFormatters();
   const merchant = useConsoleMerchant();
+const queryClient = useQueryClient();
+const activity = useMerchantActivity(merchant.id);
   return (
-    <Screen title={getMerchantName(merchant)}>
+    <Screen title={getMerchantName(merchant)} headerRight={<BranchSwitcher merchantId={merchant.id} />} query={{ ...activity, refetch: () => queryClient.invalidateQueries() }}><QueryView query={activity}>{(data) => <ActivityTiles activity={data} currency={merchant.currency} />}</QueryView>{/* Vouchers stay redeemable after their service is switched off. */}{merchant.currency === PAYMENT_CURRENCY && 
       <Button
         icon={ScanLine}
         label={t('vouchers.redemption.title')}
         onPress={() => router.push(`/console/${merchant.id}/redeem`)}
-      />
+      />}
       {merchant.services.includes('booking') && <PendingBookingsSection />}
       {merchant.services.includes('queue') && <QueueCallerSection />}
       <RowGroup>

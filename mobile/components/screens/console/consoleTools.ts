@@ -1,3 +1,4 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ManagedMerchant, MerchantService, StaffRole } from '@tandian/contracts';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -29,7 +30,7 @@ const CONSOLE_TOOLS: ConsoleTool[] = [
   { path: 'pay-code', icon: QrCode, role: 'staff', services: ['scan_pay'] },
   { path: 'members', icon: CreditCard, role: 'staff', services: ['membership'] },
   { path: 'reviews', icon: MessageSquare, role: 'staff' },
-  { path: 'deals', icon: Ticket, role: 'owner', services: ['deals'] },
+  { path: 'statement', icon: ChartColumn, role: 'owner' },{ path: 'deals', icon: Ticket, role: 'owner', services: ['deals'] },
   { path: 'promotions', icon: Tag, role: 'owner', services: ['scan_pay', 'takeout'] },
   { path: 'membership-levels', icon: Medal, role: 'owner', services: ['membership'] },
   { path: 'services', icon: ToggleRight, role: 'owner' },

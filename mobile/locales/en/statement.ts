@@ -1,0 +1,20 @@
+export const statement = {
+  salesToday: 'Sales today',
+  redemptionsToday: 'Redeemed today',
+  rating: 'Rating',
+  amountOwed: 'Owed to you for these 30 days',
+  chart: 'Sales earned on each day',
+  bestDay: 'Best day {{amount}}',
+  amounts: {
+    payments: 'Customer payments',
+    packetsUsed: 'Red packets used',
+    salesEarned: 'Sales earned',
+    unfulfilledChange: 'Change in unfulfilled orders',
+    refunds: 'Refunds',
+  },
+  explanation: 'A sale is earned when it’s fulfilled. Tandian’s red packets fund {{platformFunded}} of these sales.',
+  byDay: 'By day',
+  earlier: 'Earlier 30 days',
+  later: 'Later 30 days',
+  export: 'Export CSV',
+};
