@@ -41,24 +41,42 @@ export async function connectDatabase(databaseUrl: string, logger: Logger, poolS
   return pool;
 }
 
+interface Query {
+  text: string;
+  values: unknown[];
+  name?: string;
+}
+
+/**
+ * Has each connection plan a hot query once. Use it only where the text never varies and one plan suits every value,
+ * such as a lookup by key.
+ */
+export function prepareQuery(name: string, { text, values }: Sql): Query {
+  return { name, text, values };
+}
+
+const keysByColumnName = new Map<string, string>();
+
 function toCamelCase(columnName: string): string {
-  return columnName.replace(/_(\w)/g, (_match, letter: string) => letter.toUpperCase());
+  const key = keysByColumnName.get(columnName) ?? columnName.replace(/_(\w)/g, (_match, letter: string) => letter.toUpperCase());
+  keysByColumnName.set(columnName, key);
+  return key;
 }
 
 /** Runs a query and returns its rows with camelCase keys. */
-export async function queryRows<Row>(database: Database, query: Sql): Promise<Row[]> {
-  const result = await database.query({ text: query.text, values: query.values, rowMode: 'array' });
+export async function queryRows<Row>(database: Database, query: Query): Promise<Row[]> {
+  const result = await database.query({ name: query.name, text: query.text, values: query.values, rowMode: 'array' });
   const keys = result.fields.map((field) => toCamelCase(field.name));
   return result.rows.map((values) => Object.fromEntries(keys.map((key, index) => [key, values[index]])) as Row);
 }
 
-export async function queryOptionalRow<Row>(database: Database, query: Sql): Promise<Row | undefined> {
+export async function queryOptionalRow<Row>(database: Database, query: Query): Promise<Row | undefined> {
   const [row] = await queryRows<Row>(database, query);
   return row;
 }
 
 /** For a query that always returns a row. */
-export async function queryRow<Row>(database: Database, query: Sql): Promise<Row> {
+export async function queryRow<Row>(database: Database, query: Query): Promise<Row> {
   const row = await queryOptionalRow<Row>(database, query);
   if (row === undefined) {
     throw new Error(`Expected one row, received none: ${query.text}`);
@@ -67,8 +85,8 @@ export async function queryRow<Row>(database: Database, query: Sql): Promise<Row
 }
 
 /** Runs a statement and returns the count of affected rows. */
-export async function executeStatement(database: Database, statement: Sql): Promise<number> {
-  const result = await database.query(statement.text, statement.values);
+export async function executeStatement(database: Database, statement: Query): Promise<number> {
+  const result = await database.query({ name: statement.name, text: statement.text, values: statement.values });
   return result.rowCount ?? 0;
 }
 

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { type Database, executeStatement, queryRow } from '../../infrastructure/database';
+import { type Database, executeStatement, prepareQuery, queryRow } from '../../infrastructure/database';
 
 // A deferred trigger applies each change of deal_purchases to deals.stock during COMMIT.
 
@@ -12,11 +12,11 @@ export async function addPurchasedQuantity(
 ): Promise<number> {
   const row = await queryRow<{ quantity: number }>(
     database,
-    sql`
+    prepareQuery('addPurchasedQuantity', sql`
     INSERT INTO deal_purchases (deal_id, auth_subject, quantity)
     SELECT ${dealId}, auth_subject, ${quantity} FROM users WHERE id = ${userId}
     ON CONFLICT (deal_id, auth_subject) DO UPDATE SET quantity = deal_purchases.quantity + excluded.quantity
-    RETURNING quantity`,
+    RETURNING quantity`),
   );
   return row.quantity;
 }

@@ -8,7 +8,7 @@ import {
   type PageQuery,
 } from '@tandian/contracts';
 import sql, { type Sql } from 'sql-template-tag';
-import { type Database, executeStatement, queryOptionalRow, queryRow, queryRows } from '../../infrastructure/database';
+import { type Database, executeStatement, prepareQuery, queryOptionalRow, queryRow, queryRows } from '../../infrastructure/database';
 import { queryPage } from '../../infrastructure/pagination';
 import { buildMerchantReference } from '../merchants/queries';
 
@@ -22,7 +22,7 @@ function buildSelection(now: Date): Sql {
 }
 
 export function selectDeal(database: Database, dealId: string, now: Date): Promise<DealRow | undefined> {
-  return queryOptionalRow(database, sql`${buildSelection(now)} WHERE deals.id = ${dealId}`);
+  return queryOptionalRow(database, prepareQuery('selectDeal', sql`${buildSelection(now)} WHERE deals.id = ${dealId}`));
 }
 
 export function selectDealsOnSale(database: Database, merchantId: string, now: Date): Promise<DealRow[]> {

@@ -2,7 +2,7 @@ import type { OrderAmounts, OrderStatus, Page, PageQuery, PayMethod } from '@tan
 import sql, { empty } from 'sql-template-tag';
 import {
   type Database,
-  executeStatement,
+  executeStatement, prepareQuery,
   queryOptionalRow,
   queryRow,
   queryRows,
@@ -21,7 +21,7 @@ type NewOrder = OrderDraft &
 export function insertOrder(database: Database, order: NewOrder, now: Date): Promise<OrderRow> {
   return queryRow(
     database,
-    sql`
+    prepareQuery('insertOrder', sql`
     INSERT INTO orders (user_id, merchant_id, type, title, items, details, unit_prices, currency, subtotal,
       delivery_fee, discount, red_packet_id, red_packet_amount, total, idempotency_key, request_hash, created_at,
       expires_at)
@@ -29,7 +29,7 @@ export function insertOrder(database: Database, order: NewOrder, now: Date): Pro
       ${toJsonb(order.details)}, ${order.unitPrices}, ${order.currency}, ${order.subtotal}, ${order.deliveryFee},
       ${order.discount}, ${order.redPacketId}, ${order.redPacketAmount}, ${order.total},
       ${order.idempotencyKey}, ${order.requestHash}, ${now}, ${order.expiresAt})
-    RETURNING ${ORDER_COLUMNS}`,
+    RETURNING ${ORDER_COLUMNS}`),
   );
 }
 
@@ -88,11 +88,11 @@ export function selectBuyerState(
 ): Promise<{ existingOrderId: string | null; unpaidCount: number }> {
   return queryRow(
     database,
-    sql`
+    prepareQuery('selectBuyerState', sql`
     SELECT
       (SELECT id FROM orders WHERE user_id = ${userId} AND idempotency_key = ${idempotencyKey}) AS existing_order_id,
       (SELECT count(*) FILTER (WHERE status = 'created') FROM orders
-        WHERE user_id = ${userId} AND created_at > ${unpaidSince}) AS unpaid_count`,
+        WHERE user_id = ${userId} AND created_at > ${unpaidSince}) AS unpaid_count`),
   );
 }
 

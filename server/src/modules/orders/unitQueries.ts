@@ -17,8 +17,8 @@ export async function insertOrderUnits(database: Database, order: OrderRow): Pro
   await executeStatement(
     database,
     sql`
-    INSERT INTO order_units (order_id, merchant_id, unit_index, paid_amount, packet_amount)
-    SELECT ${order.id}, ${order.merchantId}, position - 1, paid_amount, packet_amount
+    INSERT INTO order_units (order_id, merchant_id, unit_index, paid_amount, packet_amount, paid_at)
+    SELECT ${order.id}, ${order.merchantId}, position - 1, paid_amount, packet_amount, ${order.paidAt}
     FROM unnest(${paidAmounts}::integer[], ${packetAmounts}::integer[])
       WITH ORDINALITY AS units (paid_amount, packet_amount, position)`,
   );
