@@ -23,4 +23,7 @@ await cp('migrations', 'dist/migrations', { recursive: true });
 await cp('data', 'dist/data', { recursive: true });
 await cp('../package-lock.json', 'dist/package-lock.json');
 const scripts = { start: 'node bin/main.js', cli: 'node bin/cli.js' };
-await writeFile('dist/package.json', JSON.stringify({ name, version, type, private: true, scripts, dependencies }, null, 2));
+await writeFile(
+  'dist/package.json',
+  JSON.stringify({ name, version, type, private: true, scripts, dependencies }, null, 2),
+);

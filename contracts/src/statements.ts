@@ -30,11 +30,32 @@ export type Statement = z.infer<typeof statementSchema>;
 const statementQuerySchema = z.object({ endDate: dateSchema });
 
 /** `salesToday` is null for staff, because only owners see money. */
-const merchantActivitySchema = z.object({ salesToday: z.int().nullable(), redemptionCountToday: z.int(), rating: z.number().nullable() });
+const merchantActivitySchema = z.object({
+  salesToday: z.int().nullable(),
+  redemptionCountToday: z.int(),
+  rating: z.number().nullable(),
+});
 export type MerchantActivity = z.infer<typeof merchantActivitySchema>;
 
 export const statementEndpoints = {
-  getMerchantActivity: { method: 'get', path: '/merchants/:merchantId/activity', access: 'staff', response: merchantActivitySchema },
-  getStatement: { method: 'get', path: '/merchants/:merchantId/statement', access: 'owner', query: statementQuerySchema, response: statementSchema },
-  exportStatement: { method: 'get', path: '/merchants/:merchantId/statement-export', access: 'owner', query: statementQuerySchema, response: z.object({ fileName: z.string(), csv: z.string() }) },
+  getMerchantActivity: {
+    method: 'get',
+    path: '/merchants/:merchantId/activity',
+    access: 'staff',
+    response: merchantActivitySchema,
+  },
+  getStatement: {
+    method: 'get',
+    path: '/merchants/:merchantId/statement',
+    access: 'owner',
+    query: statementQuerySchema,
+    response: statementSchema,
+  },
+  exportStatement: {
+    method: 'get',
+    path: '/merchants/:merchantId/statement-export',
+    access: 'owner',
+    query: statementQuerySchema,
+    response: z.object({ fileName: z.string(), csv: z.string() }),
+  },
 } as const satisfies Record<string, Endpoint>;

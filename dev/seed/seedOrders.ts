@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTES_PER_DAY, type Order, type OrderSelection, type Voucher } from '@tandian/contracts';
 import type { Actor } from '@tandian/server/infrastructure/context';
 import { selectDealsOnSale } from '@tandian/server/modules/deals/queries';
-import { createOrder, quoteOrder } from '@tandian/server/modules/orders/checkoutService';
+import { createOrderSubmitter, quoteOrder } from '@tandian/server/modules/orders/checkoutService';
 import { selectOrderAttempts } from '@tandian/server/modules/orders/paymentQueries';
 import { reconcileAttempt, startPayment } from '@tandian/server/modules/orders/paymentService';
 import { selectUserVouchers } from '@tandian/server/modules/vouchers/queries';
@@ -18,7 +18,8 @@ export async function createPaidOrder(
   selection: OrderSelection,
 ): Promise<Order> {
   const { total, redPacketId } = await quoteOrder(server, buyer, selection);
-  const order = await createOrder(server, buyer, { ...selection, redPacketId, expectedTotal: total }, randomUUID());
+  const request = { ...selection, redPacketId, expectedTotal: total };
+  const order = await createOrderSubmitter(server)({ buyer, request, idempotencyKey: randomUUID() });
   await startPayment(server, buyer.id, order.id, 'wechat');
   for (const attempt of await selectOrderAttempts(server.pool, order.id)) {
     server.gateways.payments.wechat.payTrade(attempt);

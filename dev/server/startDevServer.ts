@@ -51,8 +51,8 @@ export async function startDevServer({
 
   async function stopServer(): Promise<void> {
     // Requests that are cut off below would each log an error.
-context.logger.level = 'silent';
-const closing = server.close();
+    context.logger.level = 'silent';
+    const closing = server.close();
     server.httpServer.closeAllConnections();
     await closing;
     await context.pool.end();

@@ -1,7 +1,7 @@
-import type { FileSharing } from './fileSharing';
 import { createContext, use } from 'react';
 import type { CameraService } from './camera';
 import type { DateTimePicker } from './dateTimePicker';
+import type { FileSharing } from './fileSharing';
 import type { LocationService } from './location';
 import type { MapService } from './map/mapService';
 import type { MediaService } from './media/mediaService';
@@ -19,7 +19,7 @@ export interface DeviceServices {
   DateTimePicker: DateTimePicker;
   paymentLauncher: PaymentLauncher;
   fileSharing: FileSharing;
-map: MapService;
+  map: MapService;
   media: MediaService;
   push: PushGateway;
   notifications: NotificationService;

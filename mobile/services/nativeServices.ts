@@ -1,8 +1,8 @@
-import { nativeFileSharing } from './fileSharing';
 import Constants from 'expo-constants';
 import { nativeCamera } from './camera';
 import { NativeDateTimePicker } from './dateTimePicker';
 import type { DeviceServices } from './deviceServices';
+import { nativeFileSharing } from './fileSharing';
 import { nativeLocation } from './location';
 import { nativeMap } from './map/nativeMap';
 import { nativeMedia } from './media/nativeMedia';
@@ -20,7 +20,8 @@ export const nativeServices: DeviceServices = {
   camera: nativeCamera,
   DateTimePicker: NativeDateTimePicker,
   paymentLauncher: createNativePaymentLauncher(Constants.expoConfig?.extra?.wechatUniversalLink),
-  fileSharing: nativeFileSharing, map: nativeMap,
+  fileSharing: nativeFileSharing,
+  map: nativeMap,
   media: nativeMedia,
   push: createSocketPushGateway(apiUrl),
   notifications: nativeNotifications,

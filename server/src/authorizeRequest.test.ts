@@ -8,10 +8,22 @@ import { createClaimedMerchant, createStaff } from '../testing/merchants';
 const CALLERS = [
   { role: 'a guest', expectedAccess: ['public'], createCaller: () => guest },
   { role: 'a consumer', expectedAccess: ['public', 'user'], createCaller: () => createUser() },
-  { role: "another merchant's owner", expectedAccess: ['public', 'user'], createCaller: async () => (await createClaimedMerchant()).owner },
-  { role: "another merchant's staff", expectedAccess: ['public', 'user'], createCaller: async () => createStaff(await createClaimedMerchant()) },
+  {
+    role: "another merchant's owner",
+    expectedAccess: ['public', 'user'],
+    createCaller: async () => (await createClaimedMerchant()).owner,
+  },
+  {
+    role: "another merchant's staff",
+    expectedAccess: ['public', 'user'],
+    createCaller: async () => createStaff(await createClaimedMerchant()),
+  },
   { role: 'staff', expectedAccess: ['public', 'user', 'staff'], createCaller: (merchant) => createStaff(merchant) },
-  { role: 'the owner', expectedAccess: ['public', 'user', 'staff', 'owner'], createCaller: (merchant) => merchant.owner },
+  {
+    role: 'the owner',
+    expectedAccess: ['public', 'user', 'staff', 'owner'],
+    createCaller: (merchant) => merchant.owner,
+  },
   { role: 'an admin', expectedAccess: ['public', 'user', 'admin'], createCaller: () => createAdmin() },
 ];
 
@@ -22,7 +34,9 @@ it.each(CALLERS)('refuses $role at every endpoint beyond $expectedAccess', async
   const admittedNames = [];
 
   for (const [name, { method, path }] of restrictedEndpoints) {
-    const { status } = await caller[method](path.replace(':merchantId', merchant.id).replace(PATH_PARAMETER_PATTERN, randomUUID()));
+    const { status } = await caller[method](
+      path.replace(':merchantId', merchant.id).replace(PATH_PARAMETER_PATTERN, randomUUID()),
+    );
     if (status !== 401 && status !== 403) {
       admittedNames.push(name);
     }

@@ -18,14 +18,28 @@ function spawnServer(environment) {
 async function startProductionServer(overrides = {}) {
   const { url: testServerUrl, databaseUrl, mediaDirectory } = getTestServer();
   const childProcess = spawnServer({
-    DATABASE_URL: databaseUrl, HOST: '127.0.0.1', PORT: '0', METRICS_PORT: '0', PUBLIC_URL: 'https://api.example', AUTH_SECRET: 's'.repeat(32),
-    MEDIA_DIRECTORY: mediaDirectory, SMS_URL: testServerUrl, SMS_FIELDS: '{}', ...overrides,
+    DATABASE_URL: databaseUrl,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    METRICS_PORT: '0',
+    PUBLIC_URL: 'https://api.example',
+    AUTH_SECRET: 's'.repeat(32),
+    MEDIA_DIRECTORY: mediaDirectory,
+    SMS_URL: testServerUrl,
+    SMS_FIELDS: '{}',
+    ...overrides,
   });
   const logRecords = [];
   createInterface(childProcess.stdout).on('line', (line) => logRecords.push(JSON.parse(line)));
-  const waitForLog = (message) => vi.waitUntil(() => logRecords.find(({ msg }) => msg === message), { timeout: 50_000 });
+  const waitForLog = (message) =>
+    vi.waitUntil(() => logRecords.find(({ msg }) => msg === message), { timeout: 50_000 });
   const { address, metricsAddress } = await waitForLog('listening');
-  return { childProcess, waitForLog, url: `http://127.0.0.1:${address.port}`, metricsUrl: `http://127.0.0.1:${metricsAddress.port}/metrics` };
+  return {
+    childProcess,
+    waitForLog,
+    url: `http://127.0.0.1:${address.port}`,
+    metricsUrl: `http://127.0.0.1:${metricsAddress.port}/metrics`,
+  };
 }
 
 it('exits with a message that names each missing setting', async () => {
@@ -34,7 +48,14 @@ it('exits with a message that names each missing setting', async () => {
   const [message, [exitCode]] = await Promise.all([text(childProcess.stderr), once(childProcess, 'exit')]);
 
   expect(exitCode).toBe(1);
-  expect(message.match(/\w+(?= is required)/g)).toEqual(['DATABASE_URL', 'PUBLIC_URL', 'AUTH_SECRET', 'SMS_URL', 'SMS_FIELDS', 'MEDIA_DIRECTORY']);
+  expect(message.match(/\w+(?= is required)/g)).toEqual([
+    'DATABASE_URL',
+    'PUBLIC_URL',
+    'AUTH_SECRET',
+    'SMS_URL',
+    'SMS_FIELDS',
+    'MEDIA_DIRECTORY',
+  ]);
 });
 
 it('migrates an empty database when two instances start together', async () => {
@@ -45,7 +66,10 @@ it('migrates an empty database when two instances start together', async () => {
 
   const servers = await Promise.all([startProductionServer(settings), startProductionServer(settings)]);
 
-  expect(await Promise.all(servers.map(({ url }) => fetch(`${url}/cities`)))).toMatchObject([{ ok: true }, { ok: true }]);
+  expect(await Promise.all(servers.map(({ url }) => fetch(`${url}/cities`)))).toMatchObject([
+    { ok: true },
+    { ok: true },
+  ]);
 });
 
 it('finishes a running request after SIGTERM, then exits', async () => {
@@ -53,7 +77,11 @@ it('finishes a running request after SIGTERM, then exits', async () => {
   const lockHolder = await getTestContext().pool.connect();
   await lockHolder.query('BEGIN; LOCK TABLE cities');
   const [response, exit] = [fetch(`${url}/cities`), once(childProcess, 'exit')];
-  await vi.waitUntil(async () => (await queryDatabase(`SELECT FROM pg_locks WHERE NOT granted AND relation = 'cities'::regclass`)).length, { timeout: 20_000 });
+  await vi.waitUntil(
+    async () =>
+      (await queryDatabase(`SELECT FROM pg_locks WHERE NOT granted AND relation = 'cities'::regclass`)).length,
+    { timeout: 20_000 },
+  );
 
   childProcess.kill('SIGTERM');
   await waitForLog('draining');
@@ -68,12 +96,18 @@ it('logs a request with its id and without its query string', async () => {
 
   const { headers } = await fetch(`${url}/health?plate=A12345`);
 
-  expect((await waitForLog('request completed')).req).toEqual({ id: headers.get('x-request-id'), method: 'GET', path: '/health' });
+  expect((await waitForLog('request completed')).req).toEqual({
+    id: headers.get('x-request-id'),
+    method: 'GET',
+    path: '/health',
+  });
 });
 
 it('reports request metrics by route on the metrics port', async () => {
   const { url, metricsUrl } = await startProductionServer();
   await fetch(`${url}/deals/123`);
 
-  expect(await (await fetch(metricsUrl)).text()).toContain('http_request_duration_seconds_count{method="GET",route="/deals/:dealId",status="400"} 1');
+  expect(await (await fetch(metricsUrl)).text()).toContain(
+    'http_request_duration_seconds_count{method="GET",route="/deals/:dealId",status="400"} 1',
+  );
 });

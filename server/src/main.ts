@@ -1,4 +1,3 @@
-import { createMetricsServer } from './infrastructure/metrics';
 import { once } from 'node:events';
 import { createServer } from './createServer';
 import { createFileMediaStorage, mediaSettingsSchema } from './gateways/mediaStorage/fileMediaStorage';
@@ -10,6 +9,7 @@ import { systemClock } from './infrastructure/clock';
 import { parseSettings, serverSettingsSchema, toServerConfig } from './infrastructure/config';
 import { connectDatabase } from './infrastructure/database';
 import { createLogger } from './infrastructure/logger';
+import { createMetricsServer } from './infrastructure/metrics';
 import { exitWithError } from './infrastructure/process';
 import { migrateDatabase } from './migrateDatabase';
 
@@ -41,16 +41,18 @@ async function main(): Promise<void> {
     },
   });
   const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-const metricsServer = createMetricsServer(server.httpServer, pool);
-if (settings.METRICS_PORT !== undefined) { await once(metricsServer.listen(settings.METRICS_PORT, settings.METRICS_HOST), 'listening'); }
-await server.jobRunner.start();
+  const metricsServer = createMetricsServer(server.httpServer, pool);
+  if (settings.METRICS_PORT !== undefined) {
+    await once(metricsServer.listen(settings.METRICS_PORT, settings.METRICS_HOST), 'listening');
+  }
+  await server.jobRunner.start();
   await once(server.httpServer.listen(settings.PORT, settings.HOST), 'listening');
   logger.info({ address: server.httpServer.address(), metricsAddress: metricsServer.address() }, 'listening');
 
   await stopSignal;
-logger.info('draining');
-await server.close();
-metricsServer.close();
+  logger.info('draining');
+  await server.close();
+  metricsServer.close();
   await pool.end();
 }
 

@@ -7,7 +7,11 @@ export function useMerchantActivity(merchantId: string) {
 }
 
 export function useStatement(merchantId: string, endDate: string) {
-  return useEndpointQuery(statementEndpoints.getStatement, { params: { merchantId }, query: { endDate } }, { staleTime: 0 });
+  return useEndpointQuery(
+    statementEndpoints.getStatement,
+    { params: { merchantId }, query: { endDate } },
+    { staleTime: 0 },
+  );
 }
 
 export function useExportStatement() {

@@ -35,7 +35,8 @@ export function createTestServices(overrides = {}) {
       <TextInput aria-label={label} value={value} onChangeText={onChange} />
     ),
     paymentLauncher: createPaymentLauncher(),
-    fileSharing: { shareTextFile: jest.fn(async () => undefined) }, map: createFakeMap(),
+    fileSharing: { shareTextFile: jest.fn(async () => undefined) },
+    map: createFakeMap(),
     media: createFakeMedia(),
     push: createSocketPushGateway(server.getTestServer().url),
     notifications: createFakeNotifications(),

@@ -39,8 +39,8 @@ export const databaseSettingsSchema = z.object({ DATABASE_URL: z.string() });
 export const serverSettingsSchema = databaseSettingsSchema.extend({
   HOST: z.string().default('0.0.0.0'),
   PORT: portSetting.default(4000),
-METRICS_HOST: z.string().default('127.0.0.1'),
-METRICS_PORT: portSetting.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSetting.optional(),
   PUBLIC_URL: httpUrlSetting,
   AUTH_SECRET: z.string().min(32),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),

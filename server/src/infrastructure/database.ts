@@ -58,7 +58,8 @@ export function prepareQuery(name: string, { text, values }: Sql): Query {
 const keysByColumnName = new Map<string, string>();
 
 function toCamelCase(columnName: string): string {
-  const key = keysByColumnName.get(columnName) ?? columnName.replace(/_(\w)/g, (_match, letter: string) => letter.toUpperCase());
+  const key =
+    keysByColumnName.get(columnName) ?? columnName.replace(/_(\w)/g, (_match, letter: string) => letter.toUpperCase());
   keysByColumnName.set(columnName, key);
   return key;
 }

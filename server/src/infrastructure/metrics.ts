@@ -7,13 +7,24 @@ import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 export function createMetricsServer(apiServer: Server, pool: Pool): Server {
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
-  const requestDuration = new Histogram({ name: 'http_request_duration_seconds', help: 'Duration of API requests', labelNames: ['method', 'route', 'status'], registers: [registry] });
-  const waitingQueries = new Gauge({ name: 'database_pool_waiting_count', help: 'Queries waiting for a database connection', registers: [registry] });
+  const requestDuration = new Histogram({
+    name: 'http_request_duration_seconds',
+    help: 'Duration of API requests',
+    labelNames: ['method', 'route', 'status'],
+    registers: [registry],
+  });
+  const waitingQueries = new Gauge({
+    name: 'database_pool_waiting_count',
+    help: 'Queries waiting for a database connection',
+    registers: [registry],
+  });
 
   apiServer.prependListener('request', (request: Request, response) => {
     const stopTimer = requestDuration.startTimer();
     // The route's pattern, not the path, so that ids neither leak nor multiply the series.
-    response.on('finish', () => stopTimer({ method: request.method, route: request.route?.path ?? 'unmatched', status: response.statusCode }));
+    response.on('finish', () =>
+      stopTimer({ method: request.method, route: request.route?.path ?? 'unmatched', status: response.statusCode }),
+    );
   });
 
   return createServer(async (_request, response) => {

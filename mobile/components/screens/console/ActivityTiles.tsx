@@ -21,7 +21,9 @@ export function ActivityTiles({ activity, currency }: { activity: MerchantActivi
   const canTakePayments = currency === PAYMENT_CURRENCY;
   return (
     <View className="flex-row flex-wrap gap-2">
-      {canTakePayments && salesToday !== null && <ActivityTile value={formatPrice(salesToday, currency)} label={t('statement.salesToday')} />}
+      {canTakePayments && salesToday !== null && (
+        <ActivityTile value={formatPrice(salesToday, currency)} label={t('statement.salesToday')} />
+      )}
       {canTakePayments && <ActivityTile value={String(redemptionCountToday)} label={t('statement.redemptionsToday')} />}
       <ActivityTile value={rating?.toFixed(1) ?? '–'} label={t('statement.rating')} />
     </View>

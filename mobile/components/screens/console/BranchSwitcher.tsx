@@ -16,11 +16,22 @@ export function BranchSwitcher({ merchantId }: { merchantId: string }) {
   if (merchants.length < 2) {
     return null;
   }
-  const options = merchants.map((merchant) => ({ value: merchant.id, label: joinDetails(getMerchantName(merchant), merchant.address) }));
+  const options = merchants.map((merchant) => ({
+    value: merchant.id,
+    label: joinDetails(getMerchantName(merchant), merchant.address),
+  }));
   return (
     <>
       <IconButton icon={ArrowLeftRight} label={t('merchantConsole.switchBranch')} onPress={() => setIsOpen(true)} />
-      {isOpen && <OptionSheet title={t('merchantConsole.switchBranch')} options={options} value={merchantId} onSelect={(selectedId) => router.replace(`/console/${selectedId}`)} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <OptionSheet
+          title={t('merchantConsole.switchBranch')}
+          options={options}
+          value={merchantId}
+          onSelect={(selectedId) => router.replace(`/console/${selectedId}`)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

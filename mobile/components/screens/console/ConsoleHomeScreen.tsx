@@ -1,35 +1,43 @@
 import { PAYMENT_CURRENCY } from '@tandian/contracts';
 import { useQueryClient } from '@tanstack/react-query';
-import { QueryView } from '@/components/ui/QueryView';
-import { useMerchantActivity } from '@/hooks/console/useStatement';
-import { ActivityTiles } from './ActivityTiles';
-import { BranchSwitcher } from './BranchSwitcher';
 import { router } from 'expo-router';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 import { PendingBookingsSection } from '@/components/booking/PendingBookingsSection';
 import { QueueCallerSection } from '@/components/queue/QueueCallerSection';
 import { Button } from '@/components/ui/Button';
+import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useConsoleMerchant } from '@/hooks/console/useManagedMerchants';
+import { useMerchantActivity } from '@/hooks/console/useStatement';
+import { ActivityTiles } from './ActivityTiles';
+import { BranchSwitcher } from './BranchSwitcher';
 import { listConsoleTools } from './consoleTools';
 
 export function ConsoleHomeScreen() {
   const { t } = useTranslation();
   const { getMerchantName } = useFormatters();
   const merchant = useConsoleMerchant();
-const queryClient = useQueryClient();
-const activity = useMerchantActivity(merchant.id);
+  const queryClient = useQueryClient();
+  const activity = useMerchantActivity(merchant.id);
   return (
-    <Screen title={getMerchantName(merchant)} headerRight={<BranchSwitcher merchantId={merchant.id} />} query={{ ...activity, refetch: () => queryClient.invalidateQueries() }}><QueryView query={activity}>{(data) => <ActivityTiles activity={data} currency={merchant.currency} />}</QueryView>{/* Vouchers stay redeemable after their service is switched off. */}{merchant.currency === PAYMENT_CURRENCY && 
-      <Button
-        icon={ScanLine}
-        label={t('vouchers.redemption.title')}
-        onPress={() => router.push(`/console/${merchant.id}/redeem`)}
-      />}
+    <Screen
+      title={getMerchantName(merchant)}
+      headerRight={<BranchSwitcher merchantId={merchant.id} />}
+      query={{ ...activity, refetch: () => queryClient.invalidateQueries() }}
+    >
+      <QueryView query={activity}>{(data) => <ActivityTiles activity={data} currency={merchant.currency} />}</QueryView>
+      {/* Vouchers stay redeemable after their service is switched off. */}
+      {merchant.currency === PAYMENT_CURRENCY && (
+        <Button
+          icon={ScanLine}
+          label={t('vouchers.redemption.title')}
+          onPress={() => router.push(`/console/${merchant.id}/redeem`)}
+        />
+      )}
       {merchant.services.includes('booking') && <PendingBookingsSection />}
       {merchant.services.includes('queue') && <QueueCallerSection />}
       <RowGroup>

@@ -1,7 +1,7 @@
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ManagedMerchant, MerchantService, StaffRole } from '@tandian/contracts';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Medal from 'lucide-react-native/icons/medal';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -30,7 +30,8 @@ const CONSOLE_TOOLS: ConsoleTool[] = [
   { path: 'pay-code', icon: QrCode, role: 'staff', services: ['scan_pay'] },
   { path: 'members', icon: CreditCard, role: 'staff', services: ['membership'] },
   { path: 'reviews', icon: MessageSquare, role: 'staff' },
-  { path: 'statement', icon: ChartColumn, role: 'owner' },{ path: 'deals', icon: Ticket, role: 'owner', services: ['deals'] },
+  { path: 'statement', icon: ChartColumn, role: 'owner' },
+  { path: 'deals', icon: Ticket, role: 'owner', services: ['deals'] },
   { path: 'promotions', icon: Tag, role: 'owner', services: ['scan_pay', 'takeout'] },
   { path: 'membership-levels', icon: Medal, role: 'owner', services: ['membership'] },
   { path: 'services', icon: ToggleRight, role: 'owner' },

@@ -1,4 +1,11 @@
-import { addDays, type Statement, STATEMENT_AMOUNT_NAMES, STATEMENT_DAY_COUNT, type StatementAmounts, toLocalDate } from '@tandian/contracts';
+import {
+  addDays,
+  type Statement,
+  STATEMENT_AMOUNT_NAMES,
+  STATEMENT_DAY_COUNT,
+  type StatementAmounts,
+  toLocalDate,
+} from '@tandian/contracts';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
@@ -27,7 +34,9 @@ import { SalesChart } from './SalesChart';
 function Reconciliation({ amounts, currency }: { amounts: StatementAmounts; currency: string }) {
   const { t } = useTranslation();
   const { formatExactPrice } = useFormatters();
-  const renderLine = (name: Exclude<keyof StatementAmounts, 'platformFunded'>) => <AmountLine label={t(`statement.amounts.${name}`)} amount={amounts[name]} currency={currency} />;
+  const renderLine = (name: Exclude<keyof StatementAmounts, 'platformFunded'>) => (
+    <AmountLine label={t(`statement.amounts.${name}`)} amount={amounts[name]} currency={currency} />
+  );
   return (
     <Card>
       {renderLine('payments')}
@@ -36,7 +45,9 @@ function Reconciliation({ amounts, currency }: { amounts: StatementAmounts; curr
       {renderLine('salesEarned')}
       {renderLine('unfulfilledChange')}
       {renderLine('refunds')}
-      <Text variant="caption">{t('statement.explanation', { platformFunded: formatExactPrice(amounts.platformFunded, currency) })}</Text>
+      <Text variant="caption">
+        {t('statement.explanation', { platformFunded: formatExactPrice(amounts.platformFunded, currency) })}
+      </Text>
     </Card>
   );
 }
@@ -59,10 +70,23 @@ function StatementBody({ statement }: { statement: Statement }) {
       <Reconciliation amounts={totals} currency={currency} />
       {activeDays.length > 0 && (
         <Section title={t('statement.byDay')}>
-          <RowGroup>{activeDays.map((day) => <Row key={day.date} title={formatDate(day.date)} value={formatExactPrice(day.salesEarned, currency)} onPress={() => setOpenDay(day)} />)}</RowGroup>
+          <RowGroup>
+            {activeDays.map((day) => (
+              <Row
+                key={day.date}
+                title={formatDate(day.date)}
+                value={formatExactPrice(day.salesEarned, currency)}
+                onPress={() => setOpenDay(day)}
+              />
+            ))}
+          </RowGroup>
         </Section>
       )}
-      {openDay && <Sheet title={formatDate(openDay.date)} onClose={() => setOpenDay(undefined)}><Reconciliation amounts={openDay} currency={currency} /></Sheet>}
+      {openDay && (
+        <Sheet title={formatDate(openDay.date)} onClose={() => setOpenDay(undefined)}>
+          <Reconciliation amounts={openDay} currency={currency} />
+        </Sheet>
+      )}
     </>
   );
 }
@@ -75,13 +99,35 @@ export function StatementScreen() {
   const [endDate, setEndDate] = useState(today);
   const query = useStatement(merchantId, endDate);
   const exportStatement = useExportStatement();
-  const footer = <Button variant="secondary" icon={Download} label={t('statement.export')} isLoading={exportStatement.isPending} needsNetwork onPress={() => exportStatement.mutate({ params: { merchantId }, query: { endDate } })} />;
+  const footer = (
+    <Button
+      variant="secondary"
+      icon={Download}
+      label={t('statement.export')}
+      isLoading={exportStatement.isPending}
+      needsNetwork
+      onPress={() => exportStatement.mutate({ params: { merchantId }, query: { endDate } })}
+    />
+  );
   return (
     <Screen title={t('merchantConsole.tools.statement')} query={query} footer={footer}>
       <View className="flex-row items-center gap-2">
-        <IconButton icon={ChevronLeft} variant="plain" label={t('statement.earlier')} onPress={() => setEndDate(addDays(endDate, -STATEMENT_DAY_COUNT))} />
-        <Text weight="medium" className="flex-1 text-center">{formatDate(addDays(endDate, 1 - STATEMENT_DAY_COUNT))} – {formatDate(endDate)}</Text>
-        <IconButton icon={ChevronRight} variant="plain" label={t('statement.later')} isDisabled={endDate >= today} onPress={() => setEndDate(addDays(endDate, STATEMENT_DAY_COUNT))} />
+        <IconButton
+          icon={ChevronLeft}
+          variant="plain"
+          label={t('statement.earlier')}
+          onPress={() => setEndDate(addDays(endDate, -STATEMENT_DAY_COUNT))}
+        />
+        <Text weight="medium" className="flex-1 text-center">
+          {formatDate(addDays(endDate, 1 - STATEMENT_DAY_COUNT))} – {formatDate(endDate)}
+        </Text>
+        <IconButton
+          icon={ChevronRight}
+          variant="plain"
+          label={t('statement.later')}
+          isDisabled={endDate >= today}
+          onPress={() => setEndDate(addDays(endDate, STATEMENT_DAY_COUNT))}
+        />
       </View>
       <QueryView query={query}>{(statement) => <StatementBody statement={statement} />}</QueryView>
     </Screen>

@@ -8,6 +8,8 @@ import { getDeal } from './service';
 type DealOrderDetails = VoucherContent & { dealId: string; perUserLimit: number };
 
 export const dealOrderHandler: OrderTypeHandler<'deal', DealOrderDetails> = {
+  isBatchable: true,
+
   async buildQuote(database, _buyer, { dealId, quantity }, now) {
     const deal = await getDeal(database, dealId, now);
     const { title, price, stock, terms, validFrom, validTo, expiresAt, perUserLimit } = deal;
@@ -41,9 +43,10 @@ export const dealOrderHandler: OrderTypeHandler<'deal', DealOrderDetails> = {
     };
   },
 
-  async reserveInventory({ client }, order) {
+  async reserveInventory({ client }, order, ...identicalOrders) {
+    const userIds = [order, ...identicalOrders].map(({ userId }) => userId);
     const { dealId, perUserLimit } = order.details;
-    const heldQuantity = await addPurchasedQuantity(client, dealId, order.userId, order.unitPrices.length);
+    const heldQuantity = await addPurchasedQuantity(client, dealId, userIds, order.unitPrices.length);
     if (heldQuantity > perUserLimit) {
       throw new ApiError('purchase_limit_exceeded', `${heldQuantity} units exceed perUserLimit ${perUserLimit}`, {
         perUserLimit,

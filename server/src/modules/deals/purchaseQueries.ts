@@ -1,24 +1,25 @@
 import sql from 'sql-template-tag';
-import { type Database, executeStatement, prepareQuery, queryRow } from '../../infrastructure/database';
+import { type Database, executeStatement, queryRows } from '../../infrastructure/database';
 
 // A deferred trigger applies each change of deal_purchases to deals.stock during COMMIT.
 
-/** Returns the quantity that the user now holds. */
+/** Adds `quantity` for each entry of `userIds`. Returns the largest quantity that any of them now holds. */
 export async function addPurchasedQuantity(
   database: Database,
   dealId: string,
-  userId: string,
+  userIds: string[],
   quantity: number,
 ): Promise<number> {
-  const row = await queryRow<{ quantity: number }>(
+  const purchases = await queryRows<{ quantity: number }>(
     database,
-    prepareQuery('addPurchasedQuantity', sql`
+    sql`
     INSERT INTO deal_purchases (deal_id, auth_subject, quantity)
-    SELECT ${dealId}, auth_subject, ${quantity} FROM users WHERE id = ${userId}
+    SELECT ${dealId}, auth_subject, count(*) * ${quantity}
+    FROM unnest(${userIds}::uuid[]) AS buyers (id) JOIN users USING (id) GROUP BY auth_subject
     ON CONFLICT (deal_id, auth_subject) DO UPDATE SET quantity = deal_purchases.quantity + excluded.quantity
-    RETURNING quantity`),
+    RETURNING quantity`,
   );
-  return row.quantity;
+  return Math.max(...purchases.map((purchase) => purchase.quantity));
 }
 
 export async function subtractPurchasedQuantity(

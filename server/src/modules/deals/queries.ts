@@ -8,7 +8,14 @@ import {
   type PageQuery,
 } from '@tandian/contracts';
 import sql, { type Sql } from 'sql-template-tag';
-import { type Database, executeStatement, prepareQuery, queryOptionalRow, queryRow, queryRows } from '../../infrastructure/database';
+import {
+  type Database,
+  executeStatement,
+  prepareQuery,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+} from '../../infrastructure/database';
 import { queryPage } from '../../infrastructure/pagination';
 import { buildMerchantReference } from '../merchants/queries';
 

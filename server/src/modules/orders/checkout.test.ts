@@ -47,3 +47,12 @@ it("hides another user's order", async () => {
 
   expect(await readErrorCode(otherUser.get(`/orders/${order.id}`))).toBe('not_found');
 });
+
+it('gives each of many concurrent buyers their own order', async () => {
+  const deal = await createDeal();
+  const buyers = await runConcurrently(30, () => createUser());
+
+  const orders = await Promise.all(buyers.map((buyer) => createDealOrder(buyer, deal)));
+
+  expect(orders.map((order) => order.userId)).toEqual(buyers.map((buyer) => buyer.id));
+});

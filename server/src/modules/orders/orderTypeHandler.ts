@@ -30,10 +30,12 @@ export interface OrderTransaction {
 
 /** Everything that differs between order types. `orders` owns the lifecycle and calls these steps. */
 interface LifecycleSteps<Selection, Details> {
+  /** Identical concurrent requests can share one quote and transaction. The quote must not depend on the buyer. */
+  isBatchable?: boolean;
   /** Prices the selection, or throws when it cannot be bought. It writes nothing. */
   buildQuote(database: Database, buyer: Actor, selection: Selection, now: Date): Promise<OrderDraft<Details>>;
-  /** Runs when the order is created. */
-  reserveInventory(transaction: OrderTransaction, order: OrderRow<Details>): Promise<void>;
+  /** Runs when the order is created. It receives one order, unless the type is batchable. */
+  reserveInventory(transaction: OrderTransaction, ...orders: OrderRow<Details>[]): Promise<void>;
   /** Runs once, when the order is paid. */
   fulfillOrder(transaction: OrderTransaction, order: OrderRow<Details>): Promise<void>;
   /** Runs before a refund. It throws for a unit that is used, and otherwise blocks its use. */

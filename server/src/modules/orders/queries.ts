@@ -1,37 +1,11 @@
-import type { OrderAmounts, OrderStatus, Page, PageQuery, PayMethod } from '@tandian/contracts';
+import type { OrderStatus, Page, PageQuery, PayMethod } from '@tandian/contracts';
 import sql, { empty } from 'sql-template-tag';
-import {
-  type Database,
-  executeStatement, prepareQuery,
-  queryOptionalRow,
-  queryRow,
-  queryRows,
-  toJsonb,
-} from '../../infrastructure/database';
+import { type Database, executeStatement, queryOptionalRow, queryRow, queryRows } from '../../infrastructure/database';
 import { queryPage } from '../../infrastructure/pagination';
 import { buildMerchantReference } from '../merchants/queries';
-import type { OrderDraft, OrderRow } from './orderTypeHandler';
+import type { OrderRow } from './orderTypeHandler';
 
 export const ORDER_COLUMNS = sql`orders.*, ${buildMerchantReference(sql`orders.merchant_id`)} AS merchant`;
-
-type NewOrder = OrderDraft &
-  OrderAmounts &
-  Pick<OrderRow, 'userId' | 'type' | 'requestHash'> & { idempotencyKey: string; expiresAt: Date };
-
-export function insertOrder(database: Database, order: NewOrder, now: Date): Promise<OrderRow> {
-  return queryRow(
-    database,
-    prepareQuery('insertOrder', sql`
-    INSERT INTO orders (user_id, merchant_id, type, title, items, details, unit_prices, currency, subtotal,
-      delivery_fee, discount, red_packet_id, red_packet_amount, total, idempotency_key, request_hash, created_at,
-      expires_at)
-    VALUES (${order.userId}, ${order.merchantId}, ${order.type}, ${order.title}, ${toJsonb(order.items)},
-      ${toJsonb(order.details)}, ${order.unitPrices}, ${order.currency}, ${order.subtotal}, ${order.deliveryFee},
-      ${order.discount}, ${order.redPacketId}, ${order.redPacketAmount}, ${order.total},
-      ${order.idempotencyKey}, ${order.requestHash}, ${now}, ${order.expiresAt})
-    RETURNING ${ORDER_COLUMNS}`),
-  );
-}
 
 export function selectOrder(database: Database, orderId: string): Promise<OrderRow | undefined> {
   return queryOptionalRow(database, sql`SELECT ${ORDER_COLUMNS} FROM orders WHERE id = ${orderId}`);
@@ -76,23 +50,6 @@ export function selectOrdersByReference(
     SELECT ${ORDER_COLUMNS} FROM orders WHERE id = ANY (${orderId}::uuid || ARRAY(
       SELECT order_id FROM payment_attempts WHERE pay_ref = ${reference} OR trade_number = ${reference}))`,
     page,
-  );
-}
-
-/** The order that already has `idempotencyKey`, and the count of unpaid orders created after `unpaidSince`. */
-export function selectBuyerState(
-  database: Database,
-  userId: string,
-  idempotencyKey: string,
-  unpaidSince: Date,
-): Promise<{ existingOrderId: string | null; unpaidCount: number }> {
-  return queryRow(
-    database,
-    prepareQuery('selectBuyerState', sql`
-    SELECT
-      (SELECT id FROM orders WHERE user_id = ${userId} AND idempotency_key = ${idempotencyKey}) AS existing_order_id,
-      (SELECT count(*) FILTER (WHERE status = 'created') FROM orders
-        WHERE user_id = ${userId} AND created_at > ${unpaidSince}) AS unpaid_count`),
   );
 }
 

@@ -35,7 +35,12 @@ function notifyBuyer(
   kind: 'payment_returned' | 'refund_succeeded',
   amount: number,
 ): Promise<void> {
-  const params = { merchantName: order.merchant.name, amount, currency: order.currency };
+  const params = {
+    merchantName: order.merchant.name,
+    merchantNameEn: order.merchant.nameEn,
+    amount,
+    currency: order.currency,
+  };
   return createNotification(client, { userId: order.userId, kind, params, link: `/orders/${order.id}` }, now);
 }
 

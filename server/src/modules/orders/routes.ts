@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { getNotificationPath, getPaymentGateway } from '../../gateways/payment/paymentGateway';
 import { type ApiRouter, registerEndpoint } from '../../infrastructure/http/registerEndpoint';
 import type { ServerModule } from '../../infrastructure/serverModule';
-import { createOrder, quoteOrder } from './checkoutService';
+import { createOrderSubmitter, quoteOrder } from './checkoutService';
 import type { OrderContext } from './orderTypeHandler';
 import { enqueueDueAttempts, reconcileAttempt, recordPayment, startPayment } from './paymentService';
 import { selectUserOrders } from './queries';
@@ -31,13 +31,14 @@ function registerNotificationRoute(api: ApiRouter, context: OrderContext, method
 }
 
 export function createOrdersModule(context: OrderContext): ServerModule {
+  const submitOrder = createOrderSubmitter(context);
   const payMethods = payMethodSchema.options.filter((method) => context.gateways.payments[method]);
   return {
     registerRoutes(api) {
       registerEndpoint(api, orderEndpoints.listPayMethods, async () => ({ items: payMethods }));
       registerEndpoint(api, orderEndpoints.quoteOrder, ({ actor, body }) => quoteOrder(context, actor, body));
       registerEndpoint(api, orderEndpoints.createOrder, ({ actor, body, headers }) =>
-        createOrder(context, actor, body, headers['idempotency-key']),
+        submitOrder({ buyer: actor, request: body, idempotencyKey: headers['idempotency-key'] }),
       );
       registerEndpoint(api, orderEndpoints.listOrders, ({ actor, query }) =>
         selectUserOrders(context.pool, actor.id, query),

@@ -27,7 +27,12 @@ export const scanPayOrderHandler: OrderTypeHandler<'scan_pay'> = {
 
   async fulfillOrder(transaction, order) {
     await completeOrder(transaction, order);
-    const params = { merchantName: order.merchant.name, amount: order.total, currency: order.currency };
+    const params = {
+      merchantName: order.merchant.name,
+      merchantNameEn: order.merchant.nameEn,
+      amount: order.total,
+      currency: order.currency,
+    };
     const link = `/console/${order.merchantId}/receipts`;
     await notifyStaff(
       transaction.client,

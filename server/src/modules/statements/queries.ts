@@ -8,10 +8,17 @@ interface StatementMerchant {
 }
 
 /** One row for each of the `dayCount` local dates up to `endDate`. */
-export function selectStatementDays(database: Database, { id, timeZone }: StatementMerchant, endDate: string, dayCount: number): Promise<Statement['days']> {
+export function selectStatementDays(
+  database: Database,
+  { id, timeZone }: StatementMerchant,
+  endDate: string,
+  dayCount: number,
+): Promise<Statement['days']> {
   const startDate = addDays(endDate, 1 - dayCount);
   const [start, end] = [toInstant(startDate, '00:00', timeZone), getEndOfDate(endDate, timeZone)];
-  return queryRows(database, sql`
+  return queryRows(
+    database,
+    sql`
     WITH units AS NOT MATERIALIZED (
       SELECT *, paid_amount + packet_amount AS value FROM order_units WHERE merchant_id = ${id}
     ),
@@ -34,10 +41,14 @@ export function selectStatementDays(database: Database, { id, timeZone }: Statem
       coalesce(sum(unfulfilled_sign * value), 0) AS unfulfilled_change
     FROM (SELECT ${startDate}::date + generate_series(0, ${dayCount - 1}) AS date) dates
     LEFT JOIN events ON (events.time AT TIME ZONE ${timeZone})::date = date
-    GROUP BY date ORDER BY date`);
+    GROUP BY date ORDER BY date`,
+  );
 }
 
 export async function countRedemptions(database: Database, merchantId: string, since: Date): Promise<number> {
-  const { count } = await queryRow<{ count: number }>(database, sql`SELECT count(*) FROM vouchers WHERE merchant_id = ${merchantId} AND used_at >= ${since}`);
+  const { count } = await queryRow<{ count: number }>(
+    database,
+    sql`SELECT count(*) FROM vouchers WHERE merchant_id = ${merchantId} AND used_at >= ${since}`,
+  );
   return count;
 }

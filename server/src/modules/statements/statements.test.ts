@@ -37,13 +37,23 @@ it('reconciles an order with a packet and one used, one refunded and one unused 
 
   const { totals } = await fetchStatement(deal.merchant);
 
-  expect(totals).toEqual({ payments: 14000, packetsUsed: 1000, salesEarned: 5000, platformFunded: 333, unfulfilledChange: 5000, refunds: 5000 });
+  expect(totals).toEqual({
+    payments: 14000,
+    packetsUsed: 1000,
+    salesEarned: 5000,
+    platformFunded: 333,
+    unfulfilledChange: 5000,
+    refunds: 5000,
+  });
 });
 
 it('deducts a refunded sale on the local day of its refund', async () => {
   const { days } = await fetchStatement(await createSaleRefundedAfterMidnight());
 
-  expect(days.slice(-2)).toMatchObject([{ date: '2027-03-01', salesEarned: 8800 }, { date: '2027-03-02', salesEarned: -8800, refunds: 8800, unfulfilledChange: 0 }]);
+  expect(days.slice(-2)).toMatchObject([
+    { date: '2027-03-01', salesEarned: 8800 },
+    { date: '2027-03-02', salesEarned: -8800, refunds: 8800, unfulfilledChange: 0 },
+  ]);
 });
 
 it('exports a negative amount as a number', async () => {
@@ -59,7 +69,9 @@ it("shows today's sales to the owner and not to staff", async () => {
   await payBill(await createUser(), merchant, 8800);
   const viewers = [merchant.owner, await createStaff(merchant)];
 
-  const activities = await Promise.all(viewers.map((viewer) => readBody(viewer.get(`/merchants/${merchant.id}/activity`))));
+  const activities = await Promise.all(
+    viewers.map((viewer) => readBody(viewer.get(`/merchants/${merchant.id}/activity`))),
+  );
 
   expect(activities).toMatchObject([{ salesToday: 8800 }, { salesToday: null }]);
 });
