@@ -20,6 +20,7 @@ import { reviewEndpoints } from './reviews';
 import { saveEndpoints } from './saves';
 import { scanPayEndpoints } from './scanPay';
 import { searchEndpoints } from './search';
+import { statementEndpoints } from './statements';
 import { systemEndpoints } from './system';
 import { videoEndpoints } from './videos';
 import { voucherEndpoints } from './vouchers';
@@ -46,6 +47,7 @@ const endpointGroups: Record<string, Endpoint>[] = [
   saveEndpoints,
   scanPayEndpoints,
   searchEndpoints,
+  statementEndpoints,
   systemEndpoints,
   videoEndpoints,
   voucherEndpoints,

@@ -35,6 +35,7 @@ export * from './saves';
 export * from './scanPay';
 export * from './scanPaySelection';
 export * from './search';
+export * from './statements';
 export * from './system';
 export * from './videos';
 export * from './vouchers';

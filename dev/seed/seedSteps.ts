@@ -2,11 +2,19 @@ import { seedBookings } from './seedBookings';
 import { seedCampaigns } from './seedCampaigns';
 import type { SeedContext } from './seedContext';
 import { seedDeals } from './seedDeals';
+import { seedFilms } from './seedFilms';
+import { seedGuides } from './seedGuides';
+import { seedHotels } from './seedHotels';
 import { seedMerchants } from './seedMerchants';
 import { seedOrders } from './seedOrders';
+import { seedProducts } from './seedProducts';
 import { seedQueues } from './seedQueues';
+import { seedRankings } from './seedRankings';
+import { seedRecommendations } from './seedRecommendations';
 import { seedReviews } from './seedReviews';
 import { seedScanPay } from './seedScanPay';
+import { seedTakeout } from './seedTakeout';
+import { seedVehicles } from './seedVehicles';
 import { seedVideos } from './seedVideos';
 
 /** A step can use the rows of the steps before it. */
@@ -20,4 +28,12 @@ export const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   seedBookings,
   seedQueues,
   seedCampaigns,
+  seedTakeout,
+  seedFilms,
+  seedHotels,
+  seedGuides,
+  seedRankings,
+  seedProducts,
+  seedVehicles,
+  seedRecommendations,
 ];

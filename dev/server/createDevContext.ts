@@ -7,6 +7,7 @@ import { createDevTileSource } from '../fakes/devTileSource';
 import { FakeClock } from '../fakes/fakeClock';
 import { FakePaymentGateway } from '../fakes/fakePaymentGateway';
 import { FakeSmsGateway } from '../fakes/fakeSmsGateway';
+import { createFakeViolationSource } from '../fakes/fakeViolationSource';
 
 export async function createDevContext(databaseUrl: string, mediaDirectory: string) {
   const logger = createLogger(process.env.LOG_LEVEL ?? 'error');
@@ -28,6 +29,7 @@ export async function createDevContext(databaseUrl: string, mediaDirectory: stri
       mediaStorage: createFileMediaStorage(mediaDirectory),
       tiles: await createDevTileSource(process.env.DEMO_DATA_DIRECTORY),
       push: createDevPushGateway(),
+      violations: createFakeViolationSource(),
     },
   } satisfies ServerContext;
 }

@@ -24,6 +24,7 @@ import { createReviewsModule } from './modules/reviews/routes';
 import { scanPayOrderHandler } from './modules/scanPay/orderHandler';
 import { createScanPayModule } from './modules/scanPay/routes';
 import { createSearchModule } from './modules/search/routes';
+import { createStatementsModule } from './modules/statements/routes';
 import { createSystemModule } from './modules/system/routes';
 import { createTilesModule } from './modules/tiles/routes';
 import { createVideosModule } from './modules/videos/routes';
@@ -57,6 +58,7 @@ export function createModules(context: OrderContext): ServerModule[] {
     createReviewsModule(context),
     createScanPayModule(context),
     createSearchModule(context),
+    createStatementsModule(context),
     createSystemModule(context),
     createTilesModule(context),
     createVideosModule(context),

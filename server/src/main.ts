@@ -5,6 +5,7 @@ import { createPaymentGateways } from './gateways/payment/createPaymentGateways'
 import { createSocketPushGateway } from './gateways/push/socketPushGateway';
 import { createHttpSmsGateway, smsSettingsSchema } from './gateways/sms/httpSmsGateway';
 import { createPmtilesSource, tileSettingsSchema } from './gateways/tiles/pmtilesSource';
+import { createHttpViolationSource, violationSettingsSchema } from './gateways/violation/httpViolationSource';
 import { systemClock } from './infrastructure/clock';
 import { parseSettings, serverSettingsSchema, toServerConfig } from './infrastructure/config';
 import { connectDatabase } from './infrastructure/database';
@@ -17,6 +18,7 @@ const settingsSchema = serverSettingsSchema.extend({
   ...smsSettingsSchema.shape,
   ...mediaSettingsSchema.shape,
   ...tileSettingsSchema.shape,
+  ...violationSettingsSchema.shape,
 });
 
 async function main(): Promise<void> {
@@ -37,6 +39,7 @@ async function main(): Promise<void> {
       payments,
       tiles: await createPmtilesSource(settings.TILE_DIRECTORY),
       push: createSocketPushGateway(),
+      violations: createHttpViolationSource(settings),
       mediaStorage: createFileMediaStorage(settings.MEDIA_DIRECTORY),
     },
   });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Photo } from '@/components/ui/Photo';
-import { ProgressMeter } from '@/components/ui/ProgressMeter';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/app/useFormatters';
 
@@ -32,7 +32,10 @@ export function MemberCard({ card, onPress }: { card: MembershipCard; onPress?: 
       </View>
       <View className="gap-2 p-4">
         {card.benefits ? <Text>{card.benefits}</Text> : null}
-        <ProgressMeter fraction={nextLevel ? points / nextLevel.minPoints : 1} label={t('memberships.progress')} />
+        <ProgressBar
+          percent={nextLevel ? (100 * points) / nextLevel.minPoints : 100}
+          label={t('memberships.progress')}
+        />
         <Text variant="caption">{progressLabel}</Text>
       </View>
     </Card>

@@ -5,5 +5,7 @@ export const admin = {
     'failed-refunds': 'Failed refunds',
     orders: 'Orders',
     campaigns: 'Campaigns and events',
+    guides: 'Guides',
+    rankings: 'Rankings',
   },
 };

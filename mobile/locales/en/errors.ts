@@ -40,7 +40,7 @@ export const errors = {
   video_too_long: 'Videos can be up to 60 seconds long.',
   upload_offset_mismatch: 'The upload was interrupted. Try again.',
   upload_quota_exceeded: 'You’ve reached today’s upload limit. Try again tomorrow.',
-  account_suspended: 'Your account is suspended from posting. Your orders and vouchers still work.',
+  account_suspended: 'Your account is suspended. Your vouchers and refunds still work.',
   reply_removed: 'A moderator removed your reply, so this review can’t be answered again.',
   booking_outside_hours: 'That time is outside opening hours. Choose another.',
   booking_slot_unavailable: 'That time is no longer available. Choose another.',

@@ -11,6 +11,12 @@ export const merchantConsole = {
     promotions: 'Promotions',
     'membership-levels': 'Membership levels',
     statement: 'Statement',
+    'takeout-orders': 'Takeout orders',
+    arrivals: 'Today’s arrivals',
+    menu: 'Takeout menu',
+    delivery: 'Delivery settings',
+    showtimes: 'Films and showtimes',
+    rooms: 'Rooms and prices',
   },
   servicesHint: 'Customers see only the services that you switch on.',
   services: {

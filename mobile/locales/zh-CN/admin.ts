@@ -7,5 +7,7 @@ export const admin: Translations['admin'] = {
     'failed-refunds': '失败的退款',
     orders: '订单查询',
     campaigns: '活动管理',
+    guides: '攻略',
+    rankings: '榜单',
   },
 };

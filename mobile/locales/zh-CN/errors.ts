@@ -42,7 +42,7 @@ export const errors: Translations['errors'] = {
   video_too_long: '视频不能超过 60 秒。',
   upload_offset_mismatch: '上传中断，请重试。',
   upload_quota_exceeded: '今日上传已达上限，请明天再试。',
-  account_suspended: '你的账号已被禁止发布内容，订单和券仍可正常使用。',
+  account_suspended: '你的账号已被封禁，已购的券和退款不受影响。',
   reply_removed: '你的回复已被管理员移除，无法再次回复这条评价。',
   booking_outside_hours: '该时间不在营业时间内，请重新选择。',
   booking_slot_unavailable: '该时段已不可预约，请重新选择。',

@@ -3,6 +3,7 @@ import { admin } from './admin';
 import { blocks } from './blocks';
 import { bookingConsole } from './bookingConsole';
 import { bookings } from './bookings';
+import { campaigns } from './campaigns';
 import { checkout } from './checkout';
 import { cities } from './cities';
 import { common } from './common';
@@ -15,19 +16,24 @@ import { lifeTools } from './lifeTools';
 import { map } from './map';
 import { me } from './me';
 import { media } from './media';
+import { memberships } from './memberships';
 import { merchant } from './merchant';
 import { merchantConsole } from './merchantConsole';
 import { moderation } from './moderation';
 import { notifications } from './notifications';
+import { orders } from './orders';
 import { payment } from './payment';
+import { promotions } from './promotions';
 import { queue } from './queue';
 import { recommendations } from './recommendations';
+import { redPackets } from './redPackets';
 import { reports } from './reports';
 import { reviews } from './reviews';
 import { saves } from './saves';
 import { scan } from './scan';
 import { search } from './search';
 import { signIn } from './signIn';
+import { statement } from './statement';
 import { validation } from './validation';
 import { videos } from './videos';
 import { vouchers } from './vouchers';
@@ -38,6 +44,7 @@ export const zhCN: Translations = {
   blocks,
   bookingConsole,
   bookings,
+  campaigns,
   checkout,
   cities,
   common,
@@ -50,19 +57,24 @@ export const zhCN: Translations = {
   map,
   me,
   media,
+  memberships,
   merchant,
   merchantConsole,
   moderation,
   notifications,
+  orders,
   payment,
+  promotions,
   queue,
   recommendations,
+  redPackets,
   reports,
   reviews,
   saves,
   scan,
   search,
   signIn,
+  statement,
   validation,
   videos,
   vouchers,

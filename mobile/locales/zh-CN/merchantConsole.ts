@@ -13,6 +13,12 @@ export const merchantConsole: Translations['merchantConsole'] = {
     promotions: '优惠设置',
     'membership-levels': '会员等级',
     statement: '对账单',
+    'takeout-orders': '外卖订单',
+    arrivals: '今日入住',
+    menu: '外卖菜单',
+    delivery: '配送设置',
+    showtimes: '影片与排片',
+    rooms: '房型与价格',
   },
   servicesHint: '顾客只会看到你已开通的服务。',
   services: {

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Gift from 'lucide-react-native/icons/gift';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trophy from 'lucide-react-native/icons/trophy';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
@@ -14,6 +16,8 @@ const ADMIN_TOOLS = [
   { path: 'failed-refunds', icon: Undo2 },
   { path: 'orders', icon: ReceiptText },
   { path: 'campaigns', icon: Gift },
+  { path: 'guides', icon: BookOpen },
+  { path: 'rankings', icon: Trophy },
 ] as const;
 
 export function AdminHomeScreen() {

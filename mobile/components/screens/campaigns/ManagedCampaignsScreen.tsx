@@ -8,7 +8,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { PagedList } from '@/components/ui/PagedList';
-import { ProgressMeter } from '@/components/ui/ProgressMeter';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/app/useFormatters';
@@ -40,8 +40,8 @@ function CampaignCard({ campaign }: { campaign: ManagedCampaign }) {
           kind === 'debate' && t('campaigns.votes', { count: campaign.votesA + campaign.votesB }),
         )}
       </Text>
-      <ProgressMeter
-        fraction={campaign.isPoolExhausted ? 1 : poolSpent / poolBudget}
+      <ProgressBar
+        percent={campaign.isPoolExhausted ? 100 : (100 * poolSpent) / poolBudget}
         label={t('campaigns.editor.poolBudget')}
       />
       <Text variant="caption" tone="foreground">

@@ -5,6 +5,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 import { PendingBookingsSection } from '@/components/booking/PendingBookingsSection';
 import { QueueCallerSection } from '@/components/queue/QueueCallerSection';
+import { IncomingTakeoutSection } from '@/components/takeout/IncomingTakeoutSection';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
@@ -38,6 +39,7 @@ export function ConsoleHomeScreen() {
           onPress={() => router.push(`/console/${merchant.id}/redeem`)}
         />
       )}
+      {merchant.services.includes('takeout') && <IncomingTakeoutSection />}
       {merchant.services.includes('booking') && <PendingBookingsSection />}
       {merchant.services.includes('queue') && <QueueCallerSection />}
       <RowGroup>

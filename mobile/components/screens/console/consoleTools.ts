@@ -1,8 +1,13 @@
 import type { ManagedMerchant, MerchantService, StaffRole } from '@tandian/contracts';
 import type { LucideIcon } from 'lucide-react-native';
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Bike from 'lucide-react-native/icons/bike';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Medal from 'lucide-react-native/icons/medal';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -11,6 +16,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import Ticket from 'lucide-react-native/icons/ticket';
 import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import Users from 'lucide-react-native/icons/users';
+import Utensils from 'lucide-react-native/icons/utensils';
 import type { Translations } from '@/locales/translations';
 
 interface ConsoleTool {
@@ -26,12 +32,18 @@ interface ConsoleTool {
 const CONSOLE_TOOLS: ConsoleTool[] = [
   { path: 'bookings', icon: CalendarCheck, role: 'staff', services: ['booking'] },
   { path: 'queue', icon: Users, role: 'staff', services: ['queue'] },
+  { path: 'takeout-orders', icon: Bike, role: 'staff', services: ['takeout'] },
+  { path: 'arrivals', icon: ConciergeBell, role: 'staff', services: ['hotel'] },
   { path: 'receipts', icon: ReceiptText, role: 'staff', services: ['scan_pay'] },
   { path: 'pay-code', icon: QrCode, role: 'staff', services: ['scan_pay'] },
   { path: 'members', icon: CreditCard, role: 'staff', services: ['membership'] },
   { path: 'reviews', icon: MessageSquare, role: 'staff' },
   { path: 'statement', icon: ChartColumn, role: 'owner' },
   { path: 'deals', icon: Ticket, role: 'owner', services: ['deals'] },
+  { path: 'menu', icon: Utensils, role: 'owner', services: ['takeout'] },
+  { path: 'delivery', icon: MapPinned, role: 'owner', services: ['takeout'] },
+  { path: 'showtimes', icon: Clapperboard, role: 'owner', services: ['film'] },
+  { path: 'rooms', icon: BedDouble, role: 'owner', services: ['hotel'] },
   { path: 'promotions', icon: Tag, role: 'owner', services: ['scan_pay', 'takeout'] },
   { path: 'membership-levels', icon: Medal, role: 'owner', services: ['membership'] },
   { path: 'services', icon: ToggleRight, role: 'owner' },

@@ -24,6 +24,7 @@ import { useSchemaForm } from '@/hooks/app/useSchemaForm';
 import { useConsoleMerchant } from '@/hooks/console/useManagedMerchants';
 import { useCreateDeal, useEditedDeal, useUpdateDeal } from '@/hooks/deals/useDeals';
 import { getServerTime } from '@/http/serverClock';
+import { SaleWindowFields } from './SaleWindowFields';
 
 const DEFAULT_VALIDITY_DAYS = 90;
 
@@ -114,6 +115,7 @@ export function DealEditorScreen({ deal }: { deal?: Deal }) {
         placeholder={t('deals.editor.termsPlaceholder')}
         multiline
       />
+      <SaleWindowFields form={form} timeZone={timeZone} />
       <SwitchField
         control={control}
         name="isListed"

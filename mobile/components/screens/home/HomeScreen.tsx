@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { CampaignBanners } from '@/components/campaign/CampaignBanners';
+import { ExploreSection } from '@/components/guide/ExploreSection';
 import { MerchantTile } from '@/components/merchant/MerchantTile';
 import { UnpaidOrders } from '@/components/order/UnpaidOrders';
 import { LiveTickets } from '@/components/queue/LiveTickets';
@@ -63,6 +64,7 @@ export function HomeScreen() {
             <LiveTickets />
             <UnpaidOrders />
             <ForYouSection />
+            <ExploreSection />
             <Section title={t('home.popular', { cityName })} accent={t('home.popularAccent', { cityName })} />
           </>
         }

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MediaSection } from '@/components/media/MediaSection';
 import { MerchantHero } from '@/components/media/MerchantHero';
 import { ContactCard } from '@/components/merchant/ContactCard';
+import { RankedPeopleSection } from '@/components/ranking/RankedPeopleSection';
+import { MerchantViewRecorder } from '@/components/recommendation/MerchantViewRecorder';
 import { DishesSection } from '@/components/review/DishesSection';
 import { OwnReviewCard } from '@/components/review/OwnReviewCard';
 import { RatingSummary } from '@/components/review/RatingSummary';
@@ -65,10 +67,12 @@ export function MerchantScreen({ merchantId }: { merchantId: string }) {
         )}
         {isActive && <ServiceButtons merchant={merchant} />}
         <DealsSection deals={merchant.deals} />
+        <RankedPeopleSection merchant={merchant} />
         <DishesSection merchant={merchant} />
         <MediaSection merchant={merchant} />
         <ReviewsSection merchant={merchant} />
       </ScrollView>
+      <MerchantViewRecorder merchant={merchant} />
       <View
         className="absolute inset-x-0 top-0 flex-row items-center gap-2 px-4 pb-2"
         style={{ paddingTop: insets.top + 8 }}

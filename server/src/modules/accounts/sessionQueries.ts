@@ -1,6 +1,12 @@
 import sql from 'sql-template-tag';
 import type { Actor } from '../../infrastructure/context';
-import { type Database, executeStatement, queryOptionalRow, queryRow } from '../../infrastructure/database';
+import {
+  type Database,
+  executeStatement,
+  prepareQuery,
+  queryOptionalRow,
+  queryRow,
+} from '../../infrastructure/database';
 
 export type ActorRow = Actor & { isSuspended: boolean };
 
@@ -36,11 +42,14 @@ export async function insertTokenPair(database: Database, pair: TokenPairRow): P
 export function selectActor(database: Database, accessHash: string, now: Date): Promise<ActorRow | undefined> {
   return queryOptionalRow(
     database,
-    sql`
+    prepareQuery(
+      'selectActor',
+      sql`
     SELECT users.id, users.auth_subject, users.is_admin, session_id,
       EXISTS (SELECT FROM suspensions WHERE auth_subject = users.auth_subject) AS is_suspended
     FROM session_tokens JOIN sessions ON sessions.id = session_id JOIN users ON users.id = sessions.user_id
     WHERE access_hash = ${accessHash} AND access_expires_at > ${now}`,
+    ),
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ProfileUpdate, User } from '@tandian/contracts';
 import sql from 'sql-template-tag';
-import { type Database, executeStatement, queryRow } from '../../infrastructure/database';
+import { type Database, executeStatement, prepareQuery, queryRow } from '../../infrastructure/database';
 
 type UserRow = Omit<User, 'avatarUrl' | 'phoneMasked'> & { phone: string; avatarMediaId: string | null };
 
@@ -51,5 +51,8 @@ export async function updateUser(database: Database, userId: string, update: Pro
 
 /** Serializes the transactions that check a limit for each user. */
 export async function lockUser(database: Database, userId: string): Promise<void> {
-  await executeStatement(database, sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`);
+  await executeStatement(
+    database,
+    prepareQuery('lockUser', sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`),
+  );
 }

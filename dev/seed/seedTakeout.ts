@@ -1,0 +1,1 @@
+export async function seedTakeout(): Promise<void> {}

@@ -1,0 +1,3 @@
+export function ExploreSection() {
+  return null;
+}

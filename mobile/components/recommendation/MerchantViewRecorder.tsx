@@ -1,0 +1,5 @@
+import type { MerchantPage } from '@tandian/contracts';
+
+export function MerchantViewRecorder({ merchant }: { merchant: MerchantPage }) {
+  return merchant && null;
+}

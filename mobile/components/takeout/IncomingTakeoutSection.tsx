@@ -1,0 +1,3 @@
+export function IncomingTakeoutSection() {
+  return null;
+}
