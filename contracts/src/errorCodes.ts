@@ -79,6 +79,18 @@ export const ERROR_STATUSES = {
 
   pairing_code_invalid: 400,
   watch_limit_exceeded: 409,
+
+  menu_item_unavailable: 409,
+  below_minimum_order: 409,
+  address_out_of_range: 409,
+  delivery_time_unavailable: 409,
+  takeout_status_conflict: 409,
+  entry_limit_exceeded: 409,
+  seats_taken: 409,
+  showtime_not_on_sale: 409,
+  showtime_overlap: 409,
+  date_out_of_range: 400,
+  room_unavailable: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
