@@ -91,6 +91,9 @@ export const ERROR_STATUSES = {
   showtime_overlap: 409,
   date_out_of_range: 400,
   room_unavailable: 409,
+
+  violation_source_unavailable: 503,
+  vehicle_limit_exceeded: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

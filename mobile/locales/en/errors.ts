@@ -78,4 +78,6 @@ export const errors = {
   showtime_overlap: 'Another showing is using that hall then.',
   date_out_of_range: 'Choose a date and time within the next {{dayCount}} days.',
   room_unavailable: 'This room isn’t available then.',
+  violation_source_unavailable: 'Lookup service busy, try later',
+  vehicle_limit_exceeded: 'You can keep up to {{maxCount}} vehicles. Remove one first.',
 };

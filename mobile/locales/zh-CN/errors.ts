@@ -80,4 +80,6 @@ export const errors: Translations['errors'] = {
   showtime_overlap: '该影厅在此时段已有其他场次。',
   date_out_of_range: '请选择未来 {{dayCount}} 天内的日期和时间。',
   room_unavailable: '该房型在所选时间不可预订。',
+  violation_source_unavailable: '查询服务繁忙，请稍后再试',
+  vehicle_limit_exceeded: '最多可添加 {{maxCount}} 辆车，请先删除一辆',
 };
