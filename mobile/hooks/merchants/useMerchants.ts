@@ -17,3 +17,8 @@ export function useCallMerchant() {
     onSuccess: ({ phone }) => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`),
   });
 }
+
+/** A plain keyword search, for choosing a merchant. */
+export function useMerchantMatches(cityId: number, query: string) {
+  return useEndpointPages(searchEndpoints.searchMerchants, { query: { cityId, query } });
+}

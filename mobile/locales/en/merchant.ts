@@ -22,4 +22,5 @@ export const merchant = {
     hotel: 'Rooms',
     membership: 'Member',
   },
+  noMatch: 'No place in this city matches.',
 };

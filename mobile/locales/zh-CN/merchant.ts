@@ -24,4 +24,5 @@ export const merchant: Translations['merchant'] = {
     hotel: '订房',
     membership: '会员',
   },
+  noMatch: '这座城市没有匹配的商户。',
 };
