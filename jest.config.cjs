@@ -42,7 +42,7 @@ function createProject(workspace, platform) {
 }
 
 module.exports = {
-  projects: [createProject('mobile', 'ios'), createProject('mobile', 'android')],
+  projects: [createProject('mobile', 'ios'), createProject('mobile', 'android'), createProject('watch', 'android')],
   testTimeout: 120_000,
   // Each worker has a database and a connection pool.
   maxWorkers: 3,

@@ -11,12 +11,16 @@ function getLanAddress(): string {
   return address;
 }
 
-const isPhone = process.argv[2] === 'phone';
+/** `browser`, `phone` or `watch`: the Expo project under dev/ to start. */
+const target = process.argv[2] ?? 'browser';
+const isPhone = target === 'phone';
 const apiUrl = `http://${isPhone ? getLanAddress() : '127.0.0.1'}:${process.env.PORT ?? 4000}`;
 const metroPort = process.env.METRO_PORT ?? 8081;
 
-if (!isPhone) {
+if (target === 'browser') {
   console.log(`Browser preview: http://localhost:${metroPort}`);
+} else if (target === 'watch') {
+  console.log(`Watch preview: http://localhost:${metroPort}/preview.html?apiUrl=${apiUrl}`);
 }
 
 const { result } = concurrently(
@@ -29,7 +33,7 @@ const { result } = concurrently(
     {
       name: 'app',
       command: `expo start --port ${metroPort} ${isPhone ? '--dev-client --lan' : '--web --localhost'}`,
-      cwd: isPhone ? 'dev/phone' : 'dev/browser',
+      cwd: `dev/${target}`,
       env: {
         EXPO_PUBLIC_API_URL: apiUrl,
         EXPO_OFFLINE: '1',

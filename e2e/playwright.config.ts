@@ -1,7 +1,6 @@
 import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
-
-const previewPort = Number(process.env.E2E_PORT ?? 8090);
+import { PHONE_PREVIEW_PORT } from './support/previewPorts';
 
 function findChromium() {
   return execSync('command -v chromium || command -v chromium-browser || true', { encoding: 'utf8' }).trim();
@@ -18,12 +17,11 @@ export default defineConfig({
   ],
   webServer: {
     command: 'tsx servePreview.ts',
-    port: previewPort,
-    env: { E2E_PORT: String(previewPort) },
+    port: PHONE_PREVIEW_PORT,
     timeout: 900_000,
   },
   use: {
-    baseURL: `http://127.0.0.1:${previewPort}`,
+    baseURL: `http://127.0.0.1:${PHONE_PREVIEW_PORT}`,
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',

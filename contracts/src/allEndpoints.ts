@@ -24,6 +24,7 @@ import { statementEndpoints } from './statements';
 import { systemEndpoints } from './system';
 import { videoEndpoints } from './videos';
 import { voucherEndpoints } from './vouchers';
+import { watchEndpoints } from './watch';
 
 const endpointGroups: Record<string, Endpoint>[] = [
   accountEndpoints,
@@ -51,6 +52,7 @@ const endpointGroups: Record<string, Endpoint>[] = [
   systemEndpoints,
   videoEndpoints,
   voucherEndpoints,
+  watchEndpoints,
 ];
 
 /** Every endpoint with its operation name. The OpenAPI document and the access tests derive from this list. */

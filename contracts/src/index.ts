@@ -39,3 +39,4 @@ export * from './statements';
 export * from './system';
 export * from './videos';
 export * from './vouchers';
+export * from './watch';

@@ -10,6 +10,13 @@ function runExpo(...commandArguments: string[]): void {
   execFileSync('expo', commandArguments, { stdio: 'inherit' });
 }
 
+function assertHttpsApiUrl(apiUrl: string): void {
+  if (!URL.canParse(apiUrl) || new URL(apiUrl).protocol !== 'https:') {
+    console.error(`API_URL must be the HTTPS address of the server, received "${apiUrl}"`);
+    process.exit(1);
+  }
+}
+
 function assertNoDevSources(sourceMapPath: string): void {
   const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
   if (!sources.some((source) => ENTRY_SOURCE_PATTERN.test(source))) {
@@ -22,6 +29,7 @@ function assertNoDevSources(sourceMapPath: string): void {
   console.log(`${sourceMapPath}: ${sources.length} modules, none from dev/`);
 }
 
+assertHttpsApiUrl(process.env.API_URL ?? '');
 runExpo('export', '--source-maps', '--output-dir', 'dist');
 const sourceMapNames = readdirSync('dist', { recursive: true, encoding: 'utf8' }).filter((name) =>
   name.endsWith('.map'),

@@ -5,6 +5,7 @@ import type { Actor, ServerContext } from './infrastructure/context';
 import { parseInput } from './infrastructure/http/parseInput';
 import { authenticateUser } from './modules/accounts/sessionService';
 import { isAllowedWhileSuspended } from './modules/accounts/suspensionPolicy';
+import { authenticateWatch } from './modules/accounts/watchService';
 import { selectStaffRole } from './modules/merchants/staffQueries';
 
 export async function authorizeRequest(
@@ -19,6 +20,11 @@ export async function authorizeRequest(
       return null;
     }
     throw new ApiError('unauthenticated', 'the Authorization header must hold a Bearer token');
+  }
+
+  // Watch tokens and user tokens are stored apart, so neither is accepted in place of the other.
+  if (access === 'watch') {
+    return authenticateWatch(context, token);
   }
 
   const actor = await authenticateUser(context, token);

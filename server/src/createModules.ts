@@ -30,6 +30,7 @@ import { createTilesModule } from './modules/tiles/routes';
 import { createVideosModule } from './modules/videos/routes';
 import { createVoucherRemindersModule } from './modules/vouchers/reminderRoutes';
 import { createVouchersModule } from './modules/vouchers/routes';
+import { createWatchModule } from './modules/watch/routes';
 
 export function createOrderContext(context: ServerContext): OrderContext {
   return { ...context, orderTypeHandlers: { deal: dealOrderHandler, scan_pay: scanPayOrderHandler } };
@@ -64,5 +65,6 @@ export function createModules(context: OrderContext): ServerModule[] {
     createVideosModule(context),
     createVoucherRemindersModule(context),
     createVouchersModule(context),
+    createWatchModule(context),
   ];
 }

@@ -37,6 +37,7 @@ import { validation } from './validation';
 import { videos } from './videos';
 import { vouchers } from './vouchers';
 import { wallet } from './wallet';
+import { watch } from './watch';
 
 export const en = {
   admin,
@@ -78,4 +79,5 @@ export const en = {
   videos,
   vouchers,
   wallet,
+  watch,
 };

@@ -38,6 +38,7 @@ import { validation } from './validation';
 import { videos } from './videos';
 import { vouchers } from './vouchers';
 import { wallet } from './wallet';
+import { watch } from './watch';
 
 export const zhCN: Translations = {
   admin,
@@ -79,4 +80,5 @@ export const zhCN: Translations = {
   videos,
   vouchers,
   wallet,
+  watch,
 };

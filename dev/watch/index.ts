@@ -1,0 +1,17 @@
+import './preview.css';
+import { registerWatchApp } from '@tandian/watch/registerWatchApp';
+import { nativeLocation } from '@/services/location';
+import { DEV_API_URL } from '../app/apiUrl';
+import { browserSecureStorage } from '../browser/standIns/secureStorage';
+
+document.documentElement.dataset.shape = new URLSearchParams(location.search).get('shape') ?? 'round';
+
+registerWatchApp({
+  // The end-to-end tests point one build at several servers.
+  apiUrl: localStorage.getItem('apiUrl') ?? DEV_API_URL,
+  deviceName: 'Preview watch',
+  secureStorage: browserSecureStorage,
+  location: nativeLocation,
+  // A browser cannot set the brightness.
+  display: { maximizeBrightness: () => Promise.resolve(), restoreBrightness: () => Promise.resolve() },
+});

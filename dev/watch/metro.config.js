@@ -1,0 +1,3 @@
+const createMetroConfig = require('@tandian/mobile/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);

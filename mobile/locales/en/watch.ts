@@ -1,0 +1,26 @@
+export const watch = {
+  title: 'Watch',
+  emptyTitle: 'No watch paired',
+  emptyMessage: 'Pair a Wear OS watch to see nearby food and show your vouchers from your wrist.',
+  pairedAt: 'Paired · {{time}}',
+  signOutNote: 'Signing out on the phone that paired a watch also unpairs it.',
+  unpair: 'Unpair',
+  unpairTitle: 'Unpair {{name}}?',
+  unpairMessage:
+    'The watch erases your vouchers the next time it connects. If it’s lost, refund your unused vouchers too: their codes stay valid.',
+  unpairConfirm: 'Unpair watch',
+  pairTitle: 'Pair a watch',
+  instructions: 'Open Tandian on your watch, then scan its QR code or type the code under it.',
+  cameraDenied: 'Allow the camera to scan your watch, or type its code below.',
+  foreignCode: 'That isn’t a watch pairing code.',
+  code: 'Pairing code',
+  codeHint: '8 letters and digits, valid for 5 minutes',
+  continue: 'Continue',
+  confirmTitle: 'Pair {{name}}?',
+  confirmMessage: 'Check that your watch shows this code.',
+  cashValueWarning:
+    'Your vouchers are worth money, and anyone with this watch can spend them. Only pair a watch that you’re holding, never a code that someone sent you.',
+  confirm: 'Pair this watch',
+  cancel: 'Not my watch',
+  paired: 'Watch paired',
+};

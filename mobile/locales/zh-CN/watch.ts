@@ -1,0 +1,26 @@
+import type { Translations } from '../translations';
+
+export const watch: Translations['watch'] = {
+  title: '手表',
+  emptyTitle: '还没有配对手表',
+  emptyMessage: '配对 Wear OS 手表后，抬腕即可查看附近美食、出示券码。',
+  pairedAt: '配对于 {{time}}',
+  signOutNote: '在配对所用的手机上退出登录，手表也会解除配对。',
+  unpair: '解除配对',
+  unpairTitle: '解除与 {{name}} 的配对？',
+  unpairMessage: '手表下次联网时会清除你的券。券码仍然有效，如果手表丢失，请同时为未使用的券申请退款。',
+  unpairConfirm: '确认解除',
+  pairTitle: '配对手表',
+  instructions: '在手表上打开探店，扫描二维码，或输入二维码下方的配对码。',
+  cameraDenied: '允许使用相机即可扫描手表，也可以在下方输入配对码。',
+  foreignCode: '这不是手表配对码。',
+  code: '配对码',
+  codeHint: '8 位字母和数字，5 分钟内有效',
+  continue: '下一步',
+  confirmTitle: '与 {{name}} 配对？',
+  confirmMessage: '请确认手表上显示的是这个配对码。',
+  cashValueWarning: '券码等同现金，拿到这块手表的人都能使用你的券。请只配对自己手上的手表，切勿输入他人发来的配对码。',
+  confirm: '确认配对',
+  cancel: '不是我的手表',
+  paired: '手表已配对',
+};

@@ -1,0 +1,4 @@
+import { registerWatchApp } from './registerWatchApp';
+import { nativeWatchServices } from './services/nativeWatchServices';
+
+registerWatchApp(nativeWatchServices);
