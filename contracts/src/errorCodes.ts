@@ -94,6 +94,13 @@ export const ERROR_STATUSES = {
 
   violation_source_unavailable: 503,
   vehicle_limit_exceeded: 409,
+
+  merchant_already_claimed: 409,
+  claim_already_pending: 409,
+  claim_not_pending: 409,
+  location_outside_city: 400,
+  already_staff: 409,
+  city_exists: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

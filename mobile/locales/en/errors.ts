@@ -80,4 +80,10 @@ export const errors = {
   room_unavailable: 'This room isn’t available then.',
   violation_source_unavailable: 'Lookup service busy, try later',
   vehicle_limit_exceeded: 'You can keep up to {{maxCount}} vehicles. Remove one first.',
+  merchant_already_claimed: 'This place already has an owner.',
+  claim_already_pending: 'You already have a claim waiting for this place.',
+  claim_not_pending: 'This claim has already been decided.',
+  location_outside_city: 'The pin is more than 100 km from this city’s centre.',
+  already_staff: 'This person already works here.',
+  city_exists: 'A city with this GeoNames number already exists.',
 };

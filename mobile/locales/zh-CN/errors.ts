@@ -82,4 +82,10 @@ export const errors: Translations['errors'] = {
   room_unavailable: '该房型在所选时间不可预订。',
   violation_source_unavailable: '查询服务繁忙，请稍后再试',
   vehicle_limit_exceeded: '最多可添加 {{maxCount}} 辆车，请先删除一辆',
+  merchant_already_claimed: '该商户已被认领。',
+  claim_already_pending: '你已提交过该商户的认领申请。',
+  claim_not_pending: '该申请已处理。',
+  location_outside_city: '标记位置距离该城市中心超过 100 公里。',
+  already_staff: '对方已是本店成员。',
+  city_exists: '该 GeoNames 编号的城市已存在。',
 };
