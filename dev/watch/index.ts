@@ -12,6 +12,7 @@ registerWatchApp({
   deviceName: 'Preview watch',
   secureStorage: browserSecureStorage,
   location: nativeLocation,
-  // A browser cannot set the brightness.
+  // A browser has no hardware back button and cannot set the brightness.
+  backHandler: { addEventListener: () => ({ remove: () => undefined }) },
   display: { maximizeBrightness: () => Promise.resolve(), restoreBrightness: () => Promise.resolve() },
 });

@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { BackHandler } from 'react-native';
 import type { LocationService } from '@/services/location';
 import type { SecureStorage } from '@/services/secureStorage';
 
@@ -8,6 +9,7 @@ export interface WatchServices {
   deviceName: string;
   secureStorage: SecureStorage;
   location: LocationService;
+  backHandler: Pick<typeof BackHandler, 'addEventListener'>;
   display: {
     /** Keeps the screen on at full brightness until `restoreBrightness`. */
     maximizeBrightness(): Promise<unknown>;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton } from '@/tests/support/actions';
 import { server } from '@/tests/support/server';
-import { renderWatch } from './support/renderWatch';
+import { pressHardwareBack, renderWatch } from './support/renderWatch';
 
 it('shows the distance, spend, top dish and deal badge of a merchant', async () => {
   const merchant = await server.createClaimedMerchant({
@@ -32,6 +32,17 @@ it('asks for no position before Nearby opens', async () => {
   await screen.findByText('Nearby food');
 
   expect(location.getPosition).not.toHaveBeenCalled();
+});
+
+it('returns from a merchant to the list with the hardware back button', async () => {
+  await server.createMerchant();
+  await renderWatch({ user: await server.createWatchUser() });
+  await pressButton('Nearby food');
+  await pressButton(/Pepper House/);
+
+  pressHardwareBack();
+
+  expect(await screen.findByRole('button', { name: /Pepper House/ })).toBeOnTheScreen();
 });
 
 it('sends a merchant to the phone', async () => {

@@ -1,9 +1,10 @@
-// Stands in for the phone app: signs the test consumer in and confirms the watch's code.
+// Stands in for the phone app: signs the test consumer in, chooses a city and confirms the watch's code.
+const SHANGHAI_CITY_ID = 1796236;
 const apiUrl = new URLSearchParams(location.search).get('apiUrl');
 
-async function requestJson(path, body, accessToken) {
+async function requestJson(method, path, body, accessToken) {
   const response = await fetch(`${apiUrl}${path}`, {
-    method: body ? 'POST' : 'GET',
+    method,
     headers: { 'Content-Type': 'application/json', ...(accessToken && { Authorization: `Bearer ${accessToken}` }) },
     body: JSON.stringify(body),
   });
@@ -15,11 +16,12 @@ async function requestJson(path, body, accessToken) {
 }
 
 async function pairTestConsumer(pairingCode) {
-  const { phone } = (await requestJson('/dev/accounts')).consumer;
-  await requestJson('/auth/code/request', { phone });
-  const { code } = await requestJson(`/dev/sms?phone=${encodeURIComponent(phone)}`);
-  const { accessToken } = await requestJson('/auth/code/verify', { phone, code });
-  await requestJson('/me/watches', { code: pairingCode }, accessToken);
+  const { phone } = (await requestJson('GET', '/dev/accounts')).consumer;
+  await requestJson('POST', '/auth/code/request', { phone });
+  const { code } = await requestJson('GET', `/dev/sms?phone=${encodeURIComponent(phone)}`);
+  const { accessToken, user } = await requestJson('POST', '/auth/code/verify', { phone, code });
+  await requestJson('PATCH', '/me', { cityId: user.cityId ?? SHANGHAI_CITY_ID }, accessToken);
+  await requestJson('POST', '/me/watches', { code: pairingCode }, accessToken);
 }
 
 document.querySelector('form').addEventListener('submit', async (event) => {

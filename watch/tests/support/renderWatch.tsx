@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { createTestServices } from '@/tests/support/createTestServices';
 import { server } from '@/tests/support/server';
 import { WatchApp } from '../../components/WatchApp';
@@ -14,6 +15,7 @@ export async function renderWatch({ user = null, position = null, locale = 'en' 
     deviceName: 'Pixel Watch',
     secureStorage,
     location: { getPosition: jest.fn(async () => position) },
+    backHandler: { addEventListener: (eventName, listener) => DeviceEventEmitter.addListener(eventName, listener) },
     display: { maximizeBrightness: jest.fn(), restoreBrightness: jest.fn() },
   };
   if (user) {
@@ -28,6 +30,10 @@ export async function renderWatch({ user = null, position = null, locale = 'en' 
 export function restartWatch(services) {
   screen.unmount();
   render(<WatchApp services={services} />);
+}
+
+export function pressHardwareBack() {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 export function returnToForeground() {
