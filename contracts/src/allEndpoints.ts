@@ -1,14 +1,17 @@
 import type { Endpoint } from './endpoint';
 import { accountEndpoints } from './accounts';
 import { adminOrderEndpoints } from './adminOrders';
+import { administrationEndpoints } from './administration';
 import { blockEndpoints } from './blocks';
 import { bookingEndpoints } from './bookings';
 import { campaignEndpoints } from './campaigns';
 import { cityEndpoints } from './cities';
+import { claimEndpoints } from './claims';
 import { dealEndpoints } from './deals';
 import { mediaEndpoints } from './media';
 import { membershipEndpoints } from './memberships';
 import { merchantPageEndpoints } from './merchantPage';
+import { merchantProfileEndpoints } from './merchantProfiles';
 import { merchantEndpoints } from './merchants';
 import { moderationEndpoints } from './moderation';
 import { notificationEndpoints } from './notifications';
@@ -20,6 +23,7 @@ import { reviewEndpoints } from './reviews';
 import { saveEndpoints } from './saves';
 import { scanPayEndpoints } from './scanPay';
 import { searchEndpoints } from './search';
+import { staffEndpoints } from './staff';
 import { statementEndpoints } from './statements';
 import { systemEndpoints } from './system';
 import { videoEndpoints } from './videos';
@@ -29,14 +33,17 @@ import { watchEndpoints } from './watch';
 const endpointGroups: Record<string, Endpoint>[] = [
   accountEndpoints,
   adminOrderEndpoints,
+  administrationEndpoints,
   blockEndpoints,
   bookingEndpoints,
   campaignEndpoints,
   cityEndpoints,
+  claimEndpoints,
   dealEndpoints,
   mediaEndpoints,
   membershipEndpoints,
   merchantPageEndpoints,
+  merchantProfileEndpoints,
   merchantEndpoints,
   moderationEndpoints,
   notificationEndpoints,
@@ -48,6 +55,7 @@ const endpointGroups: Record<string, Endpoint>[] = [
   saveEndpoints,
   scanPayEndpoints,
   searchEndpoints,
+  staffEndpoints,
   statementEndpoints,
   systemEndpoints,
   videoEndpoints,

@@ -1,6 +1,14 @@
 import { z } from 'zod';
-import { createListSchema } from './common';
+import {
+  cityIdSchema,
+  createListSchema,
+  createTextSchema,
+  emptySchema,
+  latitudeSchema,
+  longitudeSchema,
+} from './common';
 import type { Endpoint } from './endpoint';
+import { isTimeZone } from './rules/time';
 
 export const citySchema = z.object({
   /** GeoNames id. */
@@ -19,6 +27,27 @@ export const citySchema = z.object({
 });
 export type City = z.infer<typeof citySchema>;
 
+export const cityInputSchema = z.object({
+  id: z.number().pipe(cityIdSchema),
+  name: createTextSchema(1, 60),
+  nameZh: createTextSchema(1, 30),
+  countryCode: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{2}$/),
+  lat: z.number().pipe(latitudeSchema),
+  lng: z.number().pipe(longitudeSchema),
+  currency: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/),
+  timeZone: z.string().trim().refine(isTimeZone, 'must be an IANA time zone such as Asia/Shanghai'),
+});
+export type CityInput = z.output<typeof cityInputSchema>;
+
 export const cityEndpoints = {
   listCities: { method: 'get', path: '/cities', access: 'public', response: createListSchema(citySchema) },
+  createCity: { method: 'post', path: '/admin/cities', access: 'admin', body: cityInputSchema, response: emptySchema },
 } as const satisfies Record<string, Endpoint>;

@@ -49,6 +49,7 @@ export const merchantSummarySchema = merchantBaseSchema.extend({
   coverMediaId: idSchema.nullable(),
   topDish: z.string().nullable(),
   topDeal: z.object({ title: z.string(), price: z.int() }).nullable(),
+  scanDiscountBasisPoints: z.int().nullable(),
   distanceMeters: z.int().nullable(),
 });
 export type MerchantSummary = z.infer<typeof merchantSummarySchema>;

@@ -1,5 +1,6 @@
 import { seedBookings } from './seedBookings';
 import { seedCampaigns } from './seedCampaigns';
+import { seedClaims } from './seedClaims';
 import type { SeedContext } from './seedContext';
 import { seedDeals } from './seedDeals';
 import { seedFilms } from './seedFilms';
@@ -36,4 +37,5 @@ export const SEED_STEPS: ((seed: SeedContext) => Promise<void>)[] = [
   seedProducts,
   seedVehicles,
   seedRecommendations,
+  seedClaims,
 ];

@@ -2,6 +2,7 @@ import type { ServerContext } from './infrastructure/context';
 import type { ServerModule } from './infrastructure/serverModule';
 import { createBlocksModule } from './modules/accounts/blockRoutes';
 import { createAccountsModule } from './modules/accounts/routes';
+import { createAdministrationModule } from './modules/administration/routes';
 import { createBookingsModule } from './modules/bookings/routes';
 import { createCampaignsModule } from './modules/campaigns/routes';
 import { createCitiesModule } from './modules/cities/routes';
@@ -9,9 +10,13 @@ import { dealOrderHandler } from './modules/deals/orderHandler';
 import { createDealsModule } from './modules/deals/routes';
 import { createMediaModule } from './modules/media/routes';
 import { createMembershipsModule } from './modules/memberships/routes';
+import { createMerchantClosureModule } from './modules/merchantClosure/routes';
 import { createMerchantPageModule } from './modules/merchantPage/routes';
+import { createClaimsModule } from './modules/merchants/claimRoutes';
+import { createMerchantProfilesModule } from './modules/merchants/profileRoutes';
 import { createMerchantsModule } from './modules/merchants/routes';
 import { createSavesModule } from './modules/merchants/saveRoutes';
+import { createStaffModule } from './modules/merchants/staffRoutes';
 import { createModerationModule } from './modules/moderation/routes';
 import { createNotificationsModule } from './modules/notifications/routes';
 import { createAdminOrdersModule } from './modules/orders/adminRoutes';
@@ -40,15 +45,20 @@ export function createModules(context: OrderContext): ServerModule[] {
   return [
     createBlocksModule(context),
     createAccountsModule(context),
+    createAdministrationModule(context),
     createBookingsModule(context),
     createCampaignsModule(context),
     createCitiesModule(context),
     createDealsModule(context),
     createMediaModule(context),
     createMembershipsModule(context),
+    createMerchantClosureModule(context),
     createMerchantPageModule(context),
+    createClaimsModule(context),
+    createMerchantProfilesModule(context),
     createMerchantsModule(context),
     createSavesModule(context),
+    createStaffModule(context),
     createModerationModule(context),
     createNotificationsModule(context),
     createAdminOrdersModule(context),

@@ -44,3 +44,8 @@ export function getWeekdayIndex(date: string): number {
 export function toMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
+
+/** Whether `name` is an IANA time zone, in its exact spelling. */
+export function isTimeZone(name: string): boolean {
+  return moment.tz.names().includes(name);
+}

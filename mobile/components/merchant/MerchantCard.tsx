@@ -31,6 +31,7 @@ export function MerchantCard({
     avgSpend,
     currency,
     topDeal,
+    scanDiscountBasisPoints,
     distanceMeters,
     categoryIds: [categoryId],
   } = merchant;
@@ -63,6 +64,9 @@ export function MerchantCard({
           {distanceMeters !== null && <Text variant="caption">{formatDistance(distanceMeters)}</Text>}
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          {!topDeal && scanDiscountBasisPoints !== null && (
+            <Badge tone="accent" label={t('scan.discount', { percentage: scanDiscountBasisPoints / 100 })} />
+          )}
           {topDeal && (
             <Badge tone="accent" label={t('merchant.dealFrom', { price: formatPrice(topDeal.price, currency) })} />
           )}

@@ -5,6 +5,7 @@ import { bookings } from './bookings';
 import { campaigns } from './campaigns';
 import { checkout } from './checkout';
 import { cities } from './cities';
+import { claims } from './claims';
 import { common } from './common';
 import { deals } from './deals';
 import { drafts } from './drafts';
@@ -18,6 +19,7 @@ import { media } from './media';
 import { memberships } from './memberships';
 import { merchant } from './merchant';
 import { merchantConsole } from './merchantConsole';
+import { merchantProfile } from './merchantProfile';
 import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { orders } from './orders';
@@ -32,6 +34,7 @@ import { saves } from './saves';
 import { scan } from './scan';
 import { search } from './search';
 import { signIn } from './signIn';
+import { staff } from './staff';
 import { statement } from './statement';
 import { validation } from './validation';
 import { videos } from './videos';
@@ -47,6 +50,7 @@ export const en = {
   campaigns,
   checkout,
   cities,
+  claims,
   common,
   deals,
   drafts,
@@ -60,6 +64,7 @@ export const en = {
   memberships,
   merchant,
   merchantConsole,
+  merchantProfile,
   moderation,
   notifications,
   orders,
@@ -74,6 +79,7 @@ export const en = {
   scan,
   search,
   signIn,
+  staff,
   statement,
   validation,
   videos,

@@ -17,6 +17,9 @@ export const merchantConsole = {
     delivery: 'Delivery settings',
     showtimes: 'Films and showtimes',
     rooms: 'Rooms and prices',
+    profile: 'Profile',
+    hours: 'Opening hours',
+    staff: 'Staff',
   },
   servicesHint: 'Customers see only the services that you switch on.',
   services: {
@@ -40,4 +43,5 @@ export const merchantConsole = {
     hotel: 'Sell nightly and hourly stays',
   },
   switchBranch: 'Switch branch',
+  noServices: 'Switch on a service to sell deals, take bookings and more.',
 };

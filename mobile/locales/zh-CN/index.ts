@@ -6,6 +6,7 @@ import { bookings } from './bookings';
 import { campaigns } from './campaigns';
 import { checkout } from './checkout';
 import { cities } from './cities';
+import { claims } from './claims';
 import { common } from './common';
 import { deals } from './deals';
 import { drafts } from './drafts';
@@ -19,6 +20,7 @@ import { media } from './media';
 import { memberships } from './memberships';
 import { merchant } from './merchant';
 import { merchantConsole } from './merchantConsole';
+import { merchantProfile } from './merchantProfile';
 import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { orders } from './orders';
@@ -33,6 +35,7 @@ import { saves } from './saves';
 import { scan } from './scan';
 import { search } from './search';
 import { signIn } from './signIn';
+import { staff } from './staff';
 import { statement } from './statement';
 import { validation } from './validation';
 import { videos } from './videos';
@@ -48,6 +51,7 @@ export const zhCN: Translations = {
   campaigns,
   checkout,
   cities,
+  claims,
   common,
   deals,
   drafts,
@@ -61,6 +65,7 @@ export const zhCN: Translations = {
   memberships,
   merchant,
   merchantConsole,
+  merchantProfile,
   moderation,
   notifications,
   orders,
@@ -75,6 +80,7 @@ export const zhCN: Translations = {
   scan,
   search,
   signIn,
+  staff,
   statement,
   validation,
   videos,

@@ -19,6 +19,9 @@ export const merchantConsole: Translations['merchantConsole'] = {
     delivery: '配送设置',
     showtimes: '影片与排片',
     rooms: '房型与价格',
+    profile: '店铺资料',
+    hours: '营业时间',
+    staff: '店员',
   },
   servicesHint: '顾客只会看到你已开通的服务。',
   services: {
@@ -42,4 +45,5 @@ export const merchantConsole: Translations['merchantConsole'] = {
     hotel: '出售全日房和钟点房',
   },
   switchBranch: '切换门店',
+  noServices: '开通服务后即可出售团购、接受预订等。',
 };

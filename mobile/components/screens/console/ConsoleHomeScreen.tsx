@@ -7,6 +7,7 @@ import { PendingBookingsSection } from '@/components/booking/PendingBookingsSect
 import { QueueCallerSection } from '@/components/queue/QueueCallerSection';
 import { IncomingTakeoutSection } from '@/components/takeout/IncomingTakeoutSection';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -42,6 +43,9 @@ export function ConsoleHomeScreen() {
       {merchant.services.includes('takeout') && <IncomingTakeoutSection />}
       {merchant.services.includes('booking') && <PendingBookingsSection />}
       {merchant.services.includes('queue') && <QueueCallerSection />}
+      {merchant.role === 'owner' && merchant.services.length === 0 && (
+        <Notice message={t('merchantConsole.noServices')} />
+      )}
       <RowGroup>
         {listConsoleTools(merchant).map(({ path, icon }) => (
           <Row

@@ -5,6 +5,7 @@ import Bike from 'lucide-react-native/icons/bike';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Clock from 'lucide-react-native/icons/clock';
 import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
@@ -12,9 +13,11 @@ import Medal from 'lucide-react-native/icons/medal';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
 import Ticket from 'lucide-react-native/icons/ticket';
 import ToggleRight from 'lucide-react-native/icons/toggle-right';
+import UserCog from 'lucide-react-native/icons/user-cog';
 import Users from 'lucide-react-native/icons/users';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { Translations } from '@/locales/translations';
@@ -46,6 +49,9 @@ const CONSOLE_TOOLS: ConsoleTool[] = [
   { path: 'rooms', icon: BedDouble, role: 'owner', services: ['hotel'] },
   { path: 'promotions', icon: Tag, role: 'owner', services: ['scan_pay', 'takeout'] },
   { path: 'membership-levels', icon: Medal, role: 'owner', services: ['membership'] },
+  { path: 'profile', icon: Store, role: 'owner' },
+  { path: 'hours', icon: Clock, role: 'owner' },
+  { path: 'staff', icon: UserCog, role: 'owner' },
   { path: 'services', icon: ToggleRight, role: 'owner' },
 ];
 

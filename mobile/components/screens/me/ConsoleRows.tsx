@@ -1,5 +1,6 @@
 import type { User } from '@tandian/contracts';
 import { router } from 'expo-router';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Shield from 'lucide-react-native/icons/shield';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +25,7 @@ export function ConsoleRows({ user }: { user: User }) {
         />
       ))}
       {user.role === 'admin' && <Row icon={Shield} title={t('admin.title')} onPress={() => router.push('/admin')} />}
+      <Row icon={BadgeCheck} title={t('claims.title')} onPress={() => router.push('/claims')} />
     </RowGroup>
   );
 }

@@ -13,6 +13,7 @@ import { useCurrentUser, useSignOut } from '@/hooks/account/useAccount';
 import { ActivityGrid } from './ActivityGrid';
 import { ConsoleRows } from './ConsoleRows';
 import { PreferenceRows } from './PreferenceRows';
+import { StaffInvitations } from './StaffInvitations';
 
 function GuestCard() {
   const { t } = useTranslation();
@@ -46,6 +47,7 @@ export function MeScreen() {
       ) : (
         <GuestCard />
       )}
+      <StaffInvitations />
       {user && <ActivityGrid />}
       {user && <ConsoleRows user={user} />}
       <RowGroup>

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MediaSection } from '@/components/media/MediaSection';
 import { MerchantHero } from '@/components/media/MerchantHero';
+import { ClaimPrompt } from '@/components/merchant/ClaimPrompt';
 import { ContactCard } from '@/components/merchant/ContactCard';
 import { RankedPeopleSection } from '@/components/ranking/RankedPeopleSection';
 import { MerchantViewRecorder } from '@/components/recommendation/MerchantViewRecorder';
@@ -71,6 +72,7 @@ export function MerchantScreen({ merchantId }: { merchantId: string }) {
         <DishesSection merchant={merchant} />
         <MediaSection merchant={merchant} />
         <ReviewsSection merchant={merchant} />
+        {isActive && !merchant.ownerUserId && <ClaimPrompt merchantId={merchantId} />}
       </ScrollView>
       <MerchantViewRecorder merchant={merchant} />
       <View

@@ -1,6 +1,12 @@
 import type { ProfileUpdate, User } from '@tandian/contracts';
 import sql from 'sql-template-tag';
-import { type Database, executeStatement, prepareQuery, queryRow } from '../../infrastructure/database';
+import {
+  type Database,
+  executeStatement,
+  prepareQuery,
+  queryOptionalRow,
+  queryRow,
+} from '../../infrastructure/database';
 
 type UserRow = Omit<User, 'avatarUrl' | 'phoneMasked'> & { phone: string; avatarMediaId: string | null };
 
@@ -55,4 +61,9 @@ export async function lockUser(database: Database, userId: string): Promise<void
     database,
     prepareQuery('lockUser', sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`),
   );
+}
+
+export async function selectUserIdByPhone(database: Database, phone: string): Promise<string | undefined> {
+  const user = await queryOptionalRow<{ id: string }>(database, sql`SELECT id FROM users WHERE phone = ${phone}`);
+  return user?.id;
 }

@@ -1,10 +1,11 @@
+import type { AuditAction, AuditRecord, Page, PageQuery } from '@tandian/contracts';
 import sql from 'sql-template-tag';
 import { type Database, executeStatement, toJsonb } from '../../infrastructure/database';
+import { queryPage } from '../../infrastructure/pagination';
 
 interface NewAuditRecord {
   actorUserId: string;
-  /** A noun and a past participle, such as `review_rejected`. */
-  action: string;
+  action: AuditAction;
   subjectId: string;
   details?: object;
 }
@@ -15,5 +16,13 @@ export async function insertAuditRecord(database: Database, record: NewAuditReco
     sql`
     INSERT INTO audit_records (actor_user_id, action, subject_id, details, created_at)
     VALUES (${record.actorUserId}, ${record.action}, ${record.subjectId}, ${toJsonb(record.details ?? {})}, ${now})`,
+  );
+}
+
+export function selectAuditRecords(database: Database, page: PageQuery): Promise<Page<AuditRecord>> {
+  return queryPage(
+    database,
+    sql`SELECT *, (SELECT nickname FROM users WHERE id = actor_user_id) AS actor_nickname FROM audit_records`,
+    page,
   );
 }

@@ -1,6 +1,6 @@
 import { listOpenMinuteRanges, type OpeningHours } from '@tandian/contracts';
 import sql, { raw, type Sql } from 'sql-template-tag';
-import { type Database, queryRow, queryRows, toJsonb } from '../../infrastructure/database';
+import { type Database, executeStatement, queryRow, queryRows, toJsonb } from '../../infrastructure/database';
 import type { MerchantProfile } from './merchantProfile';
 import { buildSearchColumns } from './searchTokens';
 
@@ -66,6 +66,21 @@ function buildInsert(profiles: MerchantProfile[]): Sql {
 export async function insertMerchant(database: Database, profile: MerchantProfile): Promise<string> {
   const { id } = await queryRow<{ id: string }>(database, sql`${buildInsert([profile])} RETURNING id`);
   return id;
+}
+
+export async function updateMerchantRow(
+  database: Database,
+  merchantId: string,
+  profile: MerchantProfile,
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`
+    UPDATE merchants SET (${listColumns(PROFILE_COLUMNS)}) = (
+      SELECT ${listColumns(PROFILE_COLUMNS)}
+      FROM jsonb_populate_record(NULL::merchants, ${toJsonb(toMerchantRecord(profile))}))
+    WHERE id = ${merchantId}`,
+  );
 }
 
 /** Returns one row for each merchant that changed. Claimed and closed merchants are left as they are. */

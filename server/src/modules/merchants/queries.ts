@@ -18,7 +18,12 @@ export function buildSummaryColumns(now: Date, origin: Coordinates | null): Sql 
     : sql`NULL`;
   return sql`
     ${BASE_COLUMNS}, ${distanceMeters} AS distance_meters,
-    merchants.photo_media_ids[1] AS cover_media_id, merchants.dishes -> 0 ->> 'name' AS top_dish,
+    merchants.photo_media_ids[1] AS cover_media_id,
+    coalesce(
+      (SELECT ranked_dishes -> 0 ->> 'name' FROM review_statistics WHERE merchant_id = merchants.id),
+      merchants.dishes -> 0 ->> 'name') AS top_dish,
+    (SELECT value FROM promotions WHERE merchant_id = merchants.id AND kind = 'scan_discount_pct'
+      AND 'scan_pay' = ANY (merchants.services)) AS scan_discount_basis_points,
     (SELECT json_build_object('title', title, 'price', price) FROM deals
       WHERE deals.merchant_id = merchants.id AND stock > 0 AND is_deal_on_sale(deals, merchants.services, ${now})
       ORDER BY price LIMIT 1) AS top_deal`;

@@ -41,3 +41,23 @@ export async function upsertStaffMember(
     WHERE merchants.id = member.merchant_id AND member.role = 'owner'`,
   );
 }
+
+export function selectStaffMembers(
+  database: Database,
+  merchantId: string,
+): Promise<{ userId: string; nickname: string; phone: string; role: StaffRole }[]> {
+  return queryRows(
+    database,
+    sql`
+    SELECT user_id, nickname, phone, role FROM merchant_staff JOIN users ON users.id = user_id
+    WHERE merchant_id = ${merchantId} ORDER BY role, nickname`,
+  );
+}
+
+/** The owner cannot be removed. */
+export async function deleteStaffMember(database: Database, merchantId: string, userId: string): Promise<void> {
+  await executeStatement(
+    database,
+    sql`DELETE FROM merchant_staff WHERE merchant_id = ${merchantId} AND user_id = ${userId} AND role = 'staff'`,
+  );
+}

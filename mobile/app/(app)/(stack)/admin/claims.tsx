@@ -1,0 +1,1 @@
+export { PendingClaimsScreen as default } from '@/components/screens/claims/PendingClaimsScreen';

@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import { MerchantProfileScreen } from '@/components/screens/merchantProfile/MerchantProfileScreen';
+
+export default function MerchantProfileRoute() {
+  const { merchantId } = useLocalSearchParams<{ merchantId: string }>();
+  return <MerchantProfileScreen role="admin" merchantId={merchantId} />;
+}

@@ -1,0 +1,1 @@
+export { NewMerchantScreen as default } from '@/components/screens/admin/NewMerchantScreen';

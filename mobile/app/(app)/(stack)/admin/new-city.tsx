@@ -1,0 +1,1 @@
+export { NewCityScreen as default } from '@/components/screens/admin/NewCityScreen';

@@ -1,0 +1,38 @@
+import type { Translations } from '../translations';
+
+export const claims: Translations['claims'] = {
+  title: '商家入驻',
+  prompt: '这是你的店吗？',
+  promptHint: '认领后可出售团购、回复评价。',
+  claimTitle: '认领商户',
+  askOwner: '如果你在该店工作，请让店主邀请你。',
+  empty: '你是商家吗？',
+  emptyHint: '找到或添加你的店，并提交营业执照。审核通过后，即可在探店管理店铺。',
+  find: '查找我的店',
+  addMissing: '添加新商户',
+  evidence: '经营证明',
+  licence: '营业执照',
+  licenceHint: '仅你本人和探店管理员可见。',
+  registrationNumber: '统一社会信用代码',
+  contactName: '联系人',
+  contactPhone: '联系人电话',
+  submit: '提交审核',
+  status: {
+    pending: '审核中',
+    approved: '已通过',
+    rejected: '未通过',
+  },
+  admin: {
+    listedMerchant: '已收录商户',
+    newMerchant: '新增商户',
+    approveTitle: '通过该申请？',
+    approveMessage: '{{contactName}}将成为{{merchantName}}的店主，该店的其他申请会被驳回。',
+    approveConfirm: '通过申请',
+    rejectTitle: '驳回该申请？',
+    reason: '原因',
+    reasonHint: '申请人可以看到此原因。',
+    rejectConfirm: '驳回申请',
+    empty: '没有待审核的申请。',
+    emptyHint: '商家可在“我的”中提交入驻申请。',
+  },
+};
