@@ -8,6 +8,7 @@ import { campaignEndpoints } from './campaigns';
 import { cityEndpoints } from './cities';
 import { claimEndpoints } from './claims';
 import { dealEndpoints } from './deals';
+import { guideEndpoints } from './guides';
 import { mediaEndpoints } from './media';
 import { membershipEndpoints } from './memberships';
 import { merchantPageEndpoints } from './merchantPage';
@@ -16,8 +17,11 @@ import { merchantEndpoints } from './merchants';
 import { moderationEndpoints } from './moderation';
 import { notificationEndpoints } from './notifications';
 import { orderEndpoints } from './orders';
+import { productEndpoints } from './products';
 import { promotionEndpoints } from './promotions';
 import { queueEndpoints } from './queues';
+import { rankingEndpoints } from './rankings';
+import { recommendationEndpoints } from './recommendations';
 import { redPacketEndpoints } from './redPackets';
 import { reviewEndpoints } from './reviews';
 import { saveEndpoints } from './saves';
@@ -26,6 +30,7 @@ import { searchEndpoints } from './search';
 import { staffEndpoints } from './staff';
 import { statementEndpoints } from './statements';
 import { systemEndpoints } from './system';
+import { vehicleEndpoints } from './vehicles';
 import { videoEndpoints } from './videos';
 import { voucherEndpoints } from './vouchers';
 import { watchEndpoints } from './watch';
@@ -40,6 +45,7 @@ const endpointGroups: Record<string, Endpoint>[] = [
   cityEndpoints,
   claimEndpoints,
   dealEndpoints,
+  guideEndpoints,
   mediaEndpoints,
   membershipEndpoints,
   merchantPageEndpoints,
@@ -48,8 +54,11 @@ const endpointGroups: Record<string, Endpoint>[] = [
   moderationEndpoints,
   notificationEndpoints,
   orderEndpoints,
+  productEndpoints,
   promotionEndpoints,
   queueEndpoints,
+  rankingEndpoints,
+  recommendationEndpoints,
   redPacketEndpoints,
   reviewEndpoints,
   saveEndpoints,
@@ -58,6 +67,7 @@ const endpointGroups: Record<string, Endpoint>[] = [
   staffEndpoints,
   statementEndpoints,
   systemEndpoints,
+  vehicleEndpoints,
   videoEndpoints,
   voucherEndpoints,
   watchEndpoints,

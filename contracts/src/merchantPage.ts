@@ -4,6 +4,7 @@ import type { Endpoint } from './endpoint';
 import { photoLinkSchema } from './media';
 import { merchantSchema } from './merchants';
 import { promotionsSchema } from './promotions';
+import { rankedPersonSchema } from './rankings';
 import { reviewOverviewSchema } from './reviews';
 import { videoSchema } from './videos';
 
@@ -16,6 +17,7 @@ const merchantPageSchema = merchantSchema.extend({
   photos: z.array(photoLinkSchema),
   videos: z.array(videoSchema),
   classVideos: z.array(videoSchema),
+  rankedPeople: z.array(rankedPersonSchema),
   isSaved: z.boolean(),
 });
 export type MerchantPage = z.infer<typeof merchantPageSchema>;

@@ -51,7 +51,8 @@ export type ReportInput = z.output<typeof reportInputSchema>;
 
 const reportSchema = reportFieldsSchema.extend({
   id: idSchema,
-  merchant: merchantReferenceSchema,
+  /** Null for a product review. */
+  merchant: merchantReferenceSchema.nullable(),
   /** The subject's text at the time of the report. */
   reportedText: z.string(),
   /** The reported review, or the review of the reported reply. Null once it is deleted. */

@@ -44,8 +44,11 @@ export const replyInputSchema = z.object({ text: createTextSchema(1, 1000) });
 
 export const reviewSchema = z.object({
   id: idSchema,
-  merchantId: idSchema,
-  merchant: merchantReferenceSchema,
+  /** A review is about either a merchant or a cosmetics product. The fields of the other are null. */
+  merchantId: idSchema.nullable(),
+  merchant: merchantReferenceSchema.nullable(),
+  productId: idSchema.nullable(),
+  product: z.object({ id: idSchema, brand: z.string(), name: z.string() }).nullable(),
   /** When true, `userId`, `nickname` and `avatarUrl` are null for every caller. */
   isAnonymous: z.boolean(),
   userId: idSchema.nullable(),
@@ -61,7 +64,7 @@ export const reviewSchema = z.object({
   photos: z.array(photoLinkSchema),
   dishes: z.array(z.string()),
   spend: z.int().nullable(),
-  currency: z.string(),
+  currency: z.string().nullable(),
   helpfulCount: z.int(),
   hasVoted: z.boolean(),
   /** False for the author and for the merchant's staff. */

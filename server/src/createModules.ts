@@ -8,6 +8,7 @@ import { createCampaignsModule } from './modules/campaigns/routes';
 import { createCitiesModule } from './modules/cities/routes';
 import { dealOrderHandler } from './modules/deals/orderHandler';
 import { createDealsModule } from './modules/deals/routes';
+import { createGuidesModule } from './modules/guides/routes';
 import { createMediaModule } from './modules/media/routes';
 import { createMembershipsModule } from './modules/memberships/routes';
 import { createMerchantClosureModule } from './modules/merchantClosure/routes';
@@ -24,7 +25,10 @@ import type { OrderContext } from './modules/orders/orderTypeHandler';
 import { createOrdersModule } from './modules/orders/routes';
 import { createPromotionsModule } from './modules/promotions/routes';
 import { createQueuesModule } from './modules/queues/routes';
+import { createRankingsModule } from './modules/rankings/routes';
+import { createRecommendationsModule } from './modules/recommendations/routes';
 import { createRedPacketsModule } from './modules/redPackets/routes';
+import { createProductsModule } from './modules/reviews/productRoutes';
 import { createReviewsModule } from './modules/reviews/routes';
 import { scanPayOrderHandler } from './modules/scanPay/orderHandler';
 import { createScanPayModule } from './modules/scanPay/routes';
@@ -32,6 +36,7 @@ import { createSearchModule } from './modules/search/routes';
 import { createStatementsModule } from './modules/statements/routes';
 import { createSystemModule } from './modules/system/routes';
 import { createTilesModule } from './modules/tiles/routes';
+import { createVehiclesModule } from './modules/vehicles/routes';
 import { createVideosModule } from './modules/videos/routes';
 import { createVoucherRemindersModule } from './modules/vouchers/reminderRoutes';
 import { createVouchersModule } from './modules/vouchers/routes';
@@ -50,6 +55,7 @@ export function createModules(context: OrderContext): ServerModule[] {
     createCampaignsModule(context),
     createCitiesModule(context),
     createDealsModule(context),
+    createGuidesModule(context),
     createMediaModule(context),
     createMembershipsModule(context),
     createMerchantClosureModule(context),
@@ -65,13 +71,17 @@ export function createModules(context: OrderContext): ServerModule[] {
     createOrdersModule(context),
     createPromotionsModule(context),
     createQueuesModule(context),
+    createRankingsModule(context),
+    createRecommendationsModule(context),
     createRedPacketsModule(context),
+    createProductsModule(context),
     createReviewsModule(context),
     createScanPayModule(context),
     createSearchModule(context),
     createStatementsModule(context),
     createSystemModule(context),
     createTilesModule(context),
+    createVehiclesModule(context),
     createVideosModule(context),
     createVoucherRemindersModule(context),
     createVouchersModule(context),

@@ -6,11 +6,11 @@ import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { useDeleteReview } from '@/hooks/reviews/useReviews';
 import { ReviewCard, type ReviewCardProps } from './ReviewCard';
 
-export function OwnReviewCard({ review, showsMerchant }: Omit<ReviewCardProps, 'children'>) {
+export function OwnReviewCard({ review, showsSubject }: Omit<ReviewCardProps, 'children'>) {
   const { t } = useTranslation();
   const deleteReview = useDeleteReview();
   return (
-    <ReviewCard review={review} showsMerchant={showsMerchant}>
+    <ReviewCard review={review} showsSubject={showsSubject}>
       <View className="flex-row gap-2">
         <Button
           size="small"

@@ -10,7 +10,7 @@ import { runSignedIn } from '@/hooks/account/useAccount';
 import { useSetHelpfulVote } from '@/hooks/reviews/useReviews';
 import { joinDetails } from '@/utils/joinDetails';
 import { OwnReviewCard } from './OwnReviewCard';
-import { ReviewCard } from './ReviewCard';
+import { ReviewCard, type ReviewCardProps } from './ReviewCard';
 
 function HelpfulButton({ review: { id, hasVoted, helpfulCount, canVote } }: { review: Review }) {
   const { t } = useTranslation();
@@ -43,13 +43,17 @@ function HelpfulButton({ review: { id, hasVoted, helpfulCount, canVote } }: { re
   );
 }
 
-/** A review in a merchant's list, with the actions that its viewer has. `action` precedes them. */
-export function PublishedReviewCard({ review, action }: { review: Review; action?: ReactNode }) {
+/** A review in a public list, with the actions that its viewer has. `action` precedes them. */
+export function PublishedReviewCard({
+  review,
+  showsSubject,
+  action,
+}: Omit<ReviewCardProps, 'children'> & { action?: ReactNode }) {
   if (review.isOwn) {
-    return <OwnReviewCard review={review} />;
+    return <OwnReviewCard review={review} showsSubject={showsSubject} />;
   }
   return (
-    <ReviewCard review={review}>
+    <ReviewCard review={review} showsSubject={showsSubject}>
       <View className={`-mr-2 flex-row items-center gap-3 ${action ? '' : '-my-2.5'}`}>
         {action}
         <HelpfulButton review={review} />

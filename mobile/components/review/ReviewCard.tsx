@@ -1,4 +1,4 @@
-import type { Review } from '@tandian/contracts';
+import { getContentSubject, type Review } from '@tandian/contracts';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
@@ -23,8 +23,8 @@ const COLLAPSED_LINE_COUNT = 5;
 
 export interface ReviewCardProps {
   review: Review;
-  /** Adds a link to the merchant, for a list that covers several. */
-  showsMerchant?: boolean;
+  /** Adds a link to the merchant or product, for a list that covers several. */
+  showsSubject?: boolean;
   /** The actions under the review. */
   children?: ReactNode;
 }
@@ -52,8 +52,10 @@ function ReviewAuthor({ review }: { review: Review }) {
           <Stars rating={review.stars} size={13} />
           <Text variant="caption">
             {joinDetails(
-              formatDay(review.createdAt, review.merchant.timeZone),
-              review.spend !== null && t('merchant.perPerson', { price: formatPrice(review.spend, review.currency) }),
+              formatDay(review.createdAt, review.merchant?.timeZone),
+              review.spend !== null &&
+                review.currency !== null &&
+                t('merchant.perPerson', { price: formatPrice(review.spend, review.currency) }),
             )}
           </Text>
         </View>
@@ -62,23 +64,24 @@ function ReviewAuthor({ review }: { review: Review }) {
   );
 }
 
-export function ReviewCard({ review, showsMerchant = false, children }: ReviewCardProps) {
+export function ReviewCard({ review, showsSubject = false, children }: ReviewCardProps) {
   const { t } = useTranslation();
   const { getMerchantName } = useFormatters();
   const { text, photos, dishes, reply, rejectionReason } = review;
+  const subject = getContentSubject(review);
   const [isCollapsed, setIsCollapsed] = useState(
     review.status === 'published' && text.length > COLLAPSIBLE_TEXT_LENGTH,
   );
   return (
     <Card>
-      {showsMerchant && (
+      {showsSubject && (
         <Pressable
           role="link"
-          onPress={() => router.push(`/merchants/${review.merchantId}`)}
+          onPress={() => router.push(subject.link)}
           className="-mt-3 min-h-12 flex-row items-center gap-2 border-b border-border active:opacity-60"
         >
           <Text variant="item" numberOfLines={1} className="flex-1">
-            {getMerchantName(review.merchant)}
+            {getMerchantName(subject)}
           </Text>
           <Icon icon={ChevronRight} size={18} tone="foreground-muted" />
         </Pressable>

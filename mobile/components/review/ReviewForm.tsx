@@ -47,8 +47,9 @@ interface ReviewFormProps {
   title: string;
   /** Identifies the stored draft. */
   draftKey: string;
-  categoryIds: CategoryId[];
-  currency: string;
+  categoryIds?: CategoryId[];
+  /** Null for a product, whose review has no sub-scores or spend. */
+  currency: string | null;
   suggestedDishes?: { name: string }[];
   editedReview?: Review;
   onSubmit: (input: ReviewInput) => Promise<unknown>;
@@ -69,7 +70,7 @@ function toFormValues({ stars, text, subScores, spend, photos, dishes, isAnonymo
 
 export function ReviewForm({
   draftKey,
-  categoryIds,
+  categoryIds = [],
   currency,
   suggestedDishes = [],
   editedReview,
@@ -84,6 +85,7 @@ export function ReviewForm({
     schema: draftSchema,
   });
   const { control } = form;
+  const isMerchantReview = currency !== null;
   const text = useWatch({ control, name: 'text' });
   return (
     <FormScreen
@@ -98,16 +100,17 @@ export function ReviewForm({
       </Heading>
       <Card className="gap-0 py-2 pr-2">
         <StarsField control={control} name="stars" label={t('reviews.overall')} size={32} />
-        <Divider />
-        {SUB_SCORE_KEYS.map((key) => (
-          <StarsField key={key} control={control} name={`subScores.${key}`} label={labels[key]} />
-        ))}
+        {isMerchantReview && <Divider />}
+        {isMerchantReview &&
+          SUB_SCORE_KEYS.map((key) => (
+            <StarsField key={key} control={control} name={`subScores.${key}`} label={labels[key]} />
+          ))}
       </Card>
       <TextField
         control={control}
         name="text"
         label={t('reviews.text')}
-        placeholder={t('reviews.textPlaceholder')}
+        placeholder={t(isMerchantReview ? 'reviews.textPlaceholder' : 'reviews.productPlaceholder')}
         hint={`${countCodePoints(text)} / ${REVIEW_TEXT_LENGTH.max}`}
         multiline
       />
@@ -125,7 +128,7 @@ export function ReviewForm({
           suggestions={suggestedDishes.map((dish) => dish.name)}
         />
       )}
-      <MoneyField control={control} name="spend" label={t('reviews.spend')} currency={currency} />
+      {isMerchantReview && <MoneyField control={control} name="spend" label={t('reviews.spend')} currency={currency} />}
       <SwitchField
         control={control}
         name="isAnonymous"

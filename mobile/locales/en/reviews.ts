@@ -87,4 +87,5 @@ export const reviews = {
     empty: 'You haven’t written a review yet.',
     emptyHint: 'Open a place you’ve been to and tap Review.',
   },
+  productPlaceholder: 'How long have you used it, and how does it suit you?',
 };

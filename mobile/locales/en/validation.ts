@@ -16,4 +16,6 @@ export const validation = {
   amountTooLarge: 'This amount is too large.',
   belowPrice: 'This can’t be less than the price.',
   beforeStart: 'This can’t be before the start.',
+  plate: 'Enter a plate such as 沪A12345.',
+  belowMinAge: 'This can’t be below the youngest age.',
 };

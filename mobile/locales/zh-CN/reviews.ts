@@ -85,4 +85,5 @@ export const reviews: Translations['reviews'] = {
     empty: '你还没有写过评价。',
     emptyHint: '打开去过的店，写下你的体验吧。',
   },
+  productPlaceholder: '用了多久？肤质和使用感受如何？',
 };

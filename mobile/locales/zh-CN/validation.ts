@@ -18,4 +18,6 @@ export const validation: Translations['validation'] = {
   amountTooLarge: '金额太大。',
   belowPrice: '原价不能低于售价。',
   beforeStart: '结束不能早于开始。',
+  plate: '请输入正确的车牌号，如 沪A12345',
+  belowMinAge: '不能小于最小年龄',
 };

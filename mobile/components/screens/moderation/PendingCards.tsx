@@ -11,7 +11,7 @@ export function PendingReviewCard({ review }: { review: Review }) {
   const moderateReview = useModerateReview();
   const { id, revision } = review;
   return (
-    <ReviewCard review={review} showsMerchant>
+    <ReviewCard review={review} showsSubject>
       <View className="flex-row gap-2">
         <SanctionButton kind="suspension" subject={{ subjectType: 'review', subjectId: id }} />
         <DecisionButtons

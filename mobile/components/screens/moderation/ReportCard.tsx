@@ -17,7 +17,7 @@ import { QueuedVideo } from './QueuedVideo';
 import { SanctionButton } from './SanctionButton';
 
 function getCurrentText({ subjectType, review, video, merchant }: Report): string | undefined {
-  return { review: review?.text, reply: review?.reply?.text, video: video?.caption, merchant: merchant.name }[
+  return { review: review?.text, reply: review?.reply?.text, video: video?.caption, merchant: merchant?.name }[
     subjectType
   ];
 }
@@ -40,9 +40,9 @@ export function ReportCard({ report }: { report: Report }) {
       {getCurrentText(report) !== report.reportedText && (
         <Notice tone="warning" message={t('moderation.changedSinceReport', { text: report.reportedText })} />
       )}
-      {review && <ReviewCard review={review} showsMerchant />}
+      {review && <ReviewCard review={review} showsSubject />}
       {video && <QueuedVideo video={video} />}
-      {!hasContent && (
+      {!hasContent && report.merchant && (
         <RowGroup>
           <MerchantRow merchant={report.merchant} />
         </RowGroup>

@@ -22,7 +22,7 @@ function ReplySheet({ review, onClose }: { review: Review; onClose: () => void }
     { text: review.reply?.text ?? '' },
     { key: `reply/${review.id}`, schema: draftSchema },
   );
-  const params = { merchantId: review.merchantId, reviewId: review.id };
+  const params = { merchantId: useConsoleMerchant().id, reviewId: review.id };
 
   function handleSuccess() {
     deleteDraft();

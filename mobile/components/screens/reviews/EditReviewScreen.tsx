@@ -1,17 +1,16 @@
-import type { Review } from '@tandian/contracts';
+import { getContentSubject, type MerchantPage, type Review } from '@tandian/contracts';
 import { ReviewForm } from '@/components/review/ReviewForm';
 import { PendingScreen } from '@/components/ui/Screen';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useMerchantPage } from '@/hooks/merchants/useMerchants';
 import { useOwnReview, useUpdateReview } from '@/hooks/reviews/useReviews';
 
-function ReviewEditor({ review }: { review: Review }) {
+function ReviewEditor({ review, merchant }: { review: Review; merchant?: MerchantPage }) {
   const { getMerchantName } = useFormatters();
-  const merchant = useMerchantPage(review.merchantId).data;
   const updateReview = useUpdateReview();
   return (
     <ReviewForm
-      title={getMerchantName(review.merchant)}
+      title={getMerchantName(getContentSubject(review))}
       draftKey={`reviewEdit/${review.id}/${review.revision}`}
       suggestedDishes={merchant?.recommendedDishes}
       categoryIds={merchant?.categoryIds ?? []}
@@ -22,7 +21,19 @@ function ReviewEditor({ review }: { review: Review }) {
   );
 }
 
+function MerchantReviewEditor({ review, merchantId }: { review: Review; merchantId: string }) {
+  return <ReviewEditor review={review} merchant={useMerchantPage(merchantId).data} />;
+}
+
 export function EditReviewScreen({ reviewId }: { reviewId: string }) {
   const query = useOwnReview(reviewId);
-  return query.data ? <ReviewEditor review={query.data} /> : <PendingScreen query={query} />;
+  const review = query.data;
+  if (!review) {
+    return <PendingScreen query={query} />;
+  }
+  return review.merchantId ? (
+    <MerchantReviewEditor review={review} merchantId={review.merchantId} />
+  ) : (
+    <ReviewEditor review={review} />
+  );
 }

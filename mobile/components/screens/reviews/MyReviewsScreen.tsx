@@ -21,7 +21,7 @@ export function MyReviewsScreen() {
             <Row icon={VideoIcon} title={t('videos.own.title')} onPress={() => router.push('/videos')} />
           </RowGroup>
         }
-        renderItem={(review) => <OwnReviewCard review={review} showsMerchant />}
+        renderItem={(review) => <OwnReviewCard review={review} showsSubject />}
         empty={{ icon: MessageSquare, title: t('reviews.own.empty'), message: t('reviews.own.emptyHint') }}
       />
     </ScreenFrame>

@@ -1,4 +1,4 @@
-import type { ContentStatus, ContentType, MerchantReference, RejectionReason } from '@tandian/contracts';
+import type { ContentStatus, ContentType, RejectionReason, Review } from '@tandian/contracts';
 import type { PoolClient } from 'pg';
 import { markReplyRemoved, selectReply } from '../reviews/feedbackQueries';
 import { lockReview } from '../reviews/queries';
@@ -8,7 +8,8 @@ import { setVideoStatus } from '../videos/service';
 
 export interface Content {
   userId: string;
-  merchant: MerchantReference;
+  merchant: Review['merchant'];
+  product?: Review['product'];
   text: string;
   status: ContentStatus;
 }
@@ -49,6 +50,6 @@ export const CONTENT_HANDLERS: Record<ContentType, ContentHandler> = {
   reply: {
     lockContent: lockReply,
     removeContent: markReplyRemoved,
-    getAuthorLink: ({ merchant }) => `/console/${merchant.id}/reviews`,
+    getAuthorLink: ({ merchant }) => `/console/${merchant?.id}/reviews`,
   },
 };

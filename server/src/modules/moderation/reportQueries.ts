@@ -10,7 +10,7 @@ type ReportRow = Omit<Report, 'review' | 'video'> & { displayedId: string };
 /** A user has one open report for each subject. Reporting again replaces its reason and note. */
 export async function upsertReport(
   database: Database,
-  report: ReportInput & { userId: string; merchantId: string; reportedText: string },
+  report: ReportInput & { userId: string; merchantId: string | null; reportedText: string },
   now: Date,
 ): Promise<void> {
   await executeStatement(

@@ -25,7 +25,7 @@ const REPORT_LIMIT = { name: 'reports', maxCount: 30, windowMinutes: MINUTES_PER
 async function getSubjectSnapshot(
   client: PoolClient,
   { subjectType, subjectId }: ReportSubject,
-): Promise<{ merchantId: string; reportedText: string }> {
+): Promise<{ merchantId: string | null; reportedText: string }> {
   if (subjectType === 'merchant') {
     const merchant = await getMerchant(client, subjectId);
     return { merchantId: merchant.id, reportedText: merchant.name };
@@ -34,7 +34,7 @@ async function getSubjectSnapshot(
   if (content?.status !== 'published') {
     throw new ApiError('not_found', `subjectId ${subjectId} is not a published ${subjectType}`);
   }
-  return { merchantId: content.merchant.id, reportedText: content.text };
+  return { merchantId: content.merchant?.id ?? null, reportedText: content.text };
 }
 
 export async function createReport(context: ServerContext, actor: Actor, input: ReportInput): Promise<void> {

@@ -1,4 +1,11 @@
-import type { ModerationDecision, RejectionReason, Review, ReviewDecision, Video } from '@tandian/contracts';
+import {
+  getContentSubject,
+  type ModerationDecision,
+  type RejectionReason,
+  type Review,
+  type ReviewDecision,
+  type Video,
+} from '@tandian/contracts';
 import type { PoolClient } from 'pg';
 import { ApiError, requireFound } from '../../infrastructure/apiError';
 import type { ServerContext } from '../../infrastructure/context';
@@ -28,7 +35,8 @@ async function recordDecision(
   { adminId, kind, content, link }: DecisionRecord,
   now: Date,
 ): Promise<void> {
-  const params = { merchantName: content.merchant.name, reason: content.rejectionReason ?? undefined };
+  const { name, nameEn } = getContentSubject(content);
+  const params = { merchantName: name, merchantNameEn: nameEn, reason: content.rejectionReason ?? undefined };
   await createNotification(client, { userId: content.userId, kind, params, link }, now);
   await insertAuditRecord(client, { actorUserId: adminId, action: kind, subjectId: content.id, details: params }, now);
 }
@@ -48,7 +56,7 @@ export function moderateReview(
       );
     }
     const content = await setReviewStatus(client, reviewId, decision.status, getReason(decision));
-    const link = `/merchants/${content.merchantId}`;
+    const { link } = getContentSubject(content);
     await recordDecision(client, { adminId, kind: `review_${decision.status}`, content, link }, context.clock.now());
     return toReview(context, content);
   });

@@ -3,6 +3,7 @@ import {
   instantSchema,
   type Page,
   type PageQuery,
+  type ProductReviewQuery,
   type ReviewFilter,
   type ReviewQuery,
 } from '@tandian/contracts';
@@ -24,10 +25,12 @@ const FILTER_CONDITIONS: Record<ReviewFilter, Sql> = {
 const helpfulKeySchema = z.tuple([z.int32(), instantSchema.transform((instant) => new Date(instant)), idSchema]);
 
 /** A block does not hide an anonymous review, because its disappearance would identify the author. */
+function buildVisibilityCondition(viewerId: string | null): Sql {
+  return sql`status = 'published' AND (is_anonymous OR NOT ${buildBlockCondition(viewerId, sql`reviews.user_id`)})`;
+}
+
 function buildListCondition(merchantId: string, viewerId: string | null, filter: ReviewFilter): Sql {
-  return sql`
-    merchant_id = ${merchantId} AND status = 'published' AND ${FILTER_CONDITIONS[filter]}
-    AND (is_anonymous OR NOT ${buildBlockCondition(viewerId, sql`reviews.user_id`)})`;
+  return sql`merchant_id = ${merchantId} AND ${FILTER_CONDITIONS[filter]} AND ${buildVisibilityCondition(viewerId)}`;
 }
 
 export async function selectPublishedReviews(
@@ -49,6 +52,22 @@ export async function selectPublishedReviews(
     ORDER BY helpful_count DESC, created_at DESC, id DESC LIMIT ${query.limit + 1}`,
   );
   return buildPage(rows, query.limit, (row) => [row.helpfulCount, row.createdAt, row.id]);
+}
+
+export function selectProductReviews(
+  database: Database,
+  viewerId: string | null,
+  { productId, category, ...page }: ProductReviewQuery,
+): Promise<Page<ReviewRow>> {
+  return queryPage(
+    database,
+    sql`
+    SELECT ${buildReviewColumns(viewerId)} FROM reviews
+    WHERE product_id IS NOT NULL AND ${buildVisibilityCondition(viewerId)}
+      ${productId ? sql`AND product_id = ${productId}` : empty}
+      ${category ? sql`AND product_id IN (SELECT id FROM products WHERE category = ${category})` : empty}`,
+    page,
+  );
 }
 
 /** `id` is the media id. */

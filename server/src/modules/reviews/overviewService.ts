@@ -48,7 +48,7 @@ export async function getReviewOverview(
     selectReviewStatistics(pool, merchant.id),
     selectPublishedReviews(pool, merchant.id, viewerId, OVERVIEW_REVIEW_QUERY),
     listReviewPhotos(context, merchant.id, viewerId, { limit: OVERVIEW_PHOTO_COUNT }),
-    actor && selectLatestOwnReview(pool, merchant.id, actor.id),
+    actor && selectLatestOwnReview(pool, { type: 'merchant', id: merchant.id }, actor.id),
     actor && selectCooldownEnd(pool, actor.authSubject, merchant.id, clock.now()),
     actor && selectStaffRole(pool, merchant.id, actor.id),
   ]);

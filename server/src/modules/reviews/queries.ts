@@ -18,6 +18,13 @@ export interface ReviewRow extends Omit<Review, 'avatarUrl' | 'photoUrls' | 'pho
   isViewerStaff: boolean;
 }
 
+export interface ReviewSubject {
+  type: 'merchant' | 'product';
+  id: string;
+}
+
+const SUBJECT_COLUMNS = { merchant: sql`merchant_id`, product: sql`product_id` };
+
 function buildViewerColumns(viewerId: string | null): Sql {
   if (viewerId === null) {
     return sql`false AS is_own, false AS has_voted, false AS is_viewer_staff`;
@@ -33,6 +40,8 @@ function buildViewerColumns(viewerId: string | null): Sql {
 export function buildReviewColumns(viewerId: string | null): Sql {
   return sql`
     reviews.*, ${buildMerchantReference(sql`reviews.merchant_id`)} AS merchant, ${buildViewerColumns(viewerId)},
+    (SELECT json_build_object('id', id, 'brand', brand, 'name', name) FROM products WHERE id = reviews.product_id)
+      AS product,
     (SELECT nickname FROM users WHERE id = reviews.user_id),
     (SELECT avatar_media_id FROM users WHERE id = reviews.user_id),
     (SELECT currency FROM merchants JOIN cities ON cities.id = city_id WHERE merchants.id = reviews.merchant_id),
@@ -57,29 +66,29 @@ export function lockReview(
 
 export function selectLatestOwnReview(
   database: Database,
-  merchantId: string,
+  subject: ReviewSubject,
   userId: string,
 ): Promise<ReviewRow | undefined> {
   return queryOptionalRow(
     database,
     sql`
-    SELECT ${buildReviewColumns(userId)} FROM reviews WHERE merchant_id = ${merchantId} AND user_id = ${userId}
-    ORDER BY created_at DESC LIMIT 1`,
+    SELECT ${buildReviewColumns(userId)} FROM reviews
+    WHERE ${SUBJECT_COLUMNS[subject.type]} = ${subject.id} AND user_id = ${userId} ORDER BY created_at DESC LIMIT 1`,
   );
 }
 
 export function insertReview(
   database: Database,
-  { merchantId, userId, ...input }: ReviewInput & { merchantId: string; userId: string },
+  { subject, userId, ...input }: ReviewInput & { subject: ReviewSubject; userId: string },
   now: Date,
 ): Promise<ReviewRow> {
   return queryRow(
     database,
     sql`
-    INSERT INTO reviews
-      (merchant_id, user_id, stars, sub_scores, text, spend, media_ids, dishes, is_anonymous, is_verified, created_at)
-    VALUES (${merchantId}, ${userId}, ${input.stars}, ${toJsonb(input.subScores)}, ${input.text}, ${input.spend},
-      ${input.mediaIds}, ${input.dishes}, ${input.isAnonymous}, has_verifying_order(${userId}, ${merchantId}), ${now})
+    INSERT INTO reviews (${SUBJECT_COLUMNS[subject.type]}, user_id, stars, sub_scores, text, spend, media_ids, dishes,
+      is_anonymous, is_verified, created_at)
+    VALUES (${subject.id}, ${userId}, ${input.stars}, ${toJsonb(input.subScores)}, ${input.text}, ${input.spend},
+      ${input.mediaIds}, ${input.dishes}, ${input.isAnonymous}, has_verifying_order(${userId}, ${subject.id}), ${now})
     RETURNING ${buildReviewColumns(userId)}`,
   );
 }

@@ -1,7 +1,9 @@
+import type { Review } from '@tandian/contracts';
 import type { PoolClient } from 'pg';
 import sql from 'sql-template-tag';
 import { executeStatement } from '../../infrastructure/database';
 import { lockMerchant } from '../merchants/queries';
+import { recomputeProductRating } from './productQueries';
 import { recomputeReviewStatistics } from './statisticsQueries';
 
 const MIN_SPEND_SAMPLE_COUNT = 3;
@@ -24,4 +26,17 @@ export async function recomputeMerchantRating(client: PoolClient, merchantId: st
     WHERE id = ${merchantId}`,
   );
   await recomputeReviewStatistics(client, merchantId);
+}
+
+/** Recomputes the rating of the merchant or product that a review is about. */
+export async function recomputeSubjectRating(
+  client: PoolClient,
+  { merchantId, productId }: Pick<Review, 'merchantId' | 'productId'>,
+): Promise<void> {
+  if (merchantId) {
+    await recomputeMerchantRating(client, merchantId);
+  }
+  if (productId) {
+    await recomputeProductRating(client, productId);
+  }
 }
