@@ -1,5 +1,6 @@
 import type { Endpoint } from './endpoint';
 import { accountEndpoints } from './accounts';
+import { addressEndpoints } from './addresses';
 import { adminOrderEndpoints } from './adminOrders';
 import { administrationEndpoints } from './administration';
 import { blockEndpoints } from './blocks';
@@ -8,9 +9,12 @@ import { campaignEndpoints } from './campaigns';
 import { cityEndpoints } from './cities';
 import { claimEndpoints } from './claims';
 import { dealEndpoints } from './deals';
+import { filmEndpoints } from './films';
 import { guideEndpoints } from './guides';
+import { hotelEndpoints } from './hotels';
 import { mediaEndpoints } from './media';
 import { membershipEndpoints } from './memberships';
+import { menuEndpoints } from './menus';
 import { merchantPageEndpoints } from './merchantPage';
 import { merchantProfileEndpoints } from './merchantProfiles';
 import { merchantEndpoints } from './merchants';
@@ -30,6 +34,7 @@ import { searchEndpoints } from './search';
 import { staffEndpoints } from './staff';
 import { statementEndpoints } from './statements';
 import { systemEndpoints } from './system';
+import { takeoutOrderEndpoints } from './takeoutOrders';
 import { vehicleEndpoints } from './vehicles';
 import { videoEndpoints } from './videos';
 import { voucherEndpoints } from './vouchers';
@@ -37,6 +42,7 @@ import { watchEndpoints } from './watch';
 
 const endpointGroups: Record<string, Endpoint>[] = [
   accountEndpoints,
+  addressEndpoints,
   adminOrderEndpoints,
   administrationEndpoints,
   blockEndpoints,
@@ -45,9 +51,12 @@ const endpointGroups: Record<string, Endpoint>[] = [
   cityEndpoints,
   claimEndpoints,
   dealEndpoints,
+  filmEndpoints,
   guideEndpoints,
+  hotelEndpoints,
   mediaEndpoints,
   membershipEndpoints,
+  menuEndpoints,
   merchantPageEndpoints,
   merchantProfileEndpoints,
   merchantEndpoints,
@@ -67,6 +76,7 @@ const endpointGroups: Record<string, Endpoint>[] = [
   staffEndpoints,
   statementEndpoints,
   systemEndpoints,
+  takeoutOrderEndpoints,
   vehicleEndpoints,
   videoEndpoints,
   voucherEndpoints,

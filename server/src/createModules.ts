@@ -8,7 +8,11 @@ import { createCampaignsModule } from './modules/campaigns/routes';
 import { createCitiesModule } from './modules/cities/routes';
 import { dealOrderHandler } from './modules/deals/orderHandler';
 import { createDealsModule } from './modules/deals/routes';
+import { filmOrderHandler } from './modules/films/orderHandler';
+import { createFilmsModule } from './modules/films/routes';
 import { createGuidesModule } from './modules/guides/routes';
+import { hotelOrderHandler } from './modules/hotels/orderHandler';
+import { createHotelsModule } from './modules/hotels/routes';
 import { createMediaModule } from './modules/media/routes';
 import { createMembershipsModule } from './modules/memberships/routes';
 import { createMerchantClosureModule } from './modules/merchantClosure/routes';
@@ -35,6 +39,8 @@ import { createScanPayModule } from './modules/scanPay/routes';
 import { createSearchModule } from './modules/search/routes';
 import { createStatementsModule } from './modules/statements/routes';
 import { createSystemModule } from './modules/system/routes';
+import { takeoutOrderHandler } from './modules/takeout/orderHandler';
+import { createTakeoutModule } from './modules/takeout/routes';
 import { createTilesModule } from './modules/tiles/routes';
 import { createVehiclesModule } from './modules/vehicles/routes';
 import { createVideosModule } from './modules/videos/routes';
@@ -43,7 +49,16 @@ import { createVouchersModule } from './modules/vouchers/routes';
 import { createWatchModule } from './modules/watch/routes';
 
 export function createOrderContext(context: ServerContext): OrderContext {
-  return { ...context, orderTypeHandlers: { deal: dealOrderHandler, scan_pay: scanPayOrderHandler } };
+  return {
+    ...context,
+    orderTypeHandlers: {
+      deal: dealOrderHandler,
+      film: filmOrderHandler,
+      hotel: hotelOrderHandler,
+      scan_pay: scanPayOrderHandler,
+      takeout: takeoutOrderHandler,
+    },
+  };
 }
 
 export function createModules(context: OrderContext): ServerModule[] {
@@ -55,7 +70,9 @@ export function createModules(context: OrderContext): ServerModule[] {
     createCampaignsModule(context),
     createCitiesModule(context),
     createDealsModule(context),
+    createFilmsModule(context),
     createGuidesModule(context),
+    createHotelsModule(context),
     createMediaModule(context),
     createMembershipsModule(context),
     createMerchantClosureModule(context),
@@ -80,6 +97,7 @@ export function createModules(context: OrderContext): ServerModule[] {
     createSearchModule(context),
     createStatementsModule(context),
     createSystemModule(context),
+    createTakeoutModule(context),
     createTilesModule(context),
     createVehiclesModule(context),
     createVideosModule(context),
