@@ -101,6 +101,8 @@ export const ERROR_STATUSES = {
   location_outside_city: 400,
   already_staff: 409,
   city_exists: 409,
+
+  account_deletion_blocked: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

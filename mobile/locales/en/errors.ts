@@ -86,4 +86,5 @@ export const errors = {
   location_outside_city: 'The pin is more than 100 km from this city’s centre.',
   already_staff: 'This person already works here.',
   city_exists: 'A city with this GeoNames number already exists.',
+  account_deletion_blocked: 'Finish or refund these first.',
 };

@@ -88,4 +88,5 @@ export const errors: Translations['errors'] = {
   location_outside_city: '标记位置距离该城市中心超过 100 公里。',
   already_staff: '对方已是本店成员。',
   city_exists: '该 GeoNames 编号的城市已存在。',
+  account_deletion_blocked: '请先使用、完成或退掉以下内容。',
 };
