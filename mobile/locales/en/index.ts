@@ -10,6 +10,7 @@ import { common } from './common';
 import { deals } from './deals';
 import { drafts } from './drafts';
 import { errors } from './errors';
+import { guides } from './guides';
 import { home } from './home';
 import { hoursInput } from './hoursInput';
 import { lifeTools } from './lifeTools';
@@ -24,8 +25,10 @@ import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { orders } from './orders';
 import { payment } from './payment';
+import { products } from './products';
 import { promotions } from './promotions';
 import { queue } from './queue';
+import { rankings } from './rankings';
 import { recommendations } from './recommendations';
 import { redPackets } from './redPackets';
 import { reports } from './reports';
@@ -37,6 +40,7 @@ import { signIn } from './signIn';
 import { staff } from './staff';
 import { statement } from './statement';
 import { validation } from './validation';
+import { vehicles } from './vehicles';
 import { videos } from './videos';
 import { vouchers } from './vouchers';
 import { wallet } from './wallet';
@@ -55,6 +59,7 @@ export const en = {
   deals,
   drafts,
   errors,
+  guides,
   home,
   hoursInput,
   lifeTools,
@@ -69,8 +74,10 @@ export const en = {
   notifications,
   orders,
   payment,
+  products,
   promotions,
   queue,
+  rankings,
   recommendations,
   redPackets,
   reports,
@@ -82,6 +89,7 @@ export const en = {
   staff,
   statement,
   validation,
+  vehicles,
   videos,
   vouchers,
   wallet,

@@ -11,6 +11,7 @@ import { common } from './common';
 import { deals } from './deals';
 import { drafts } from './drafts';
 import { errors } from './errors';
+import { guides } from './guides';
 import { home } from './home';
 import { hoursInput } from './hoursInput';
 import { lifeTools } from './lifeTools';
@@ -25,8 +26,10 @@ import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { orders } from './orders';
 import { payment } from './payment';
+import { products } from './products';
 import { promotions } from './promotions';
 import { queue } from './queue';
+import { rankings } from './rankings';
 import { recommendations } from './recommendations';
 import { redPackets } from './redPackets';
 import { reports } from './reports';
@@ -38,6 +41,7 @@ import { signIn } from './signIn';
 import { staff } from './staff';
 import { statement } from './statement';
 import { validation } from './validation';
+import { vehicles } from './vehicles';
 import { videos } from './videos';
 import { vouchers } from './vouchers';
 import { wallet } from './wallet';
@@ -56,6 +60,7 @@ export const zhCN: Translations = {
   deals,
   drafts,
   errors,
+  guides,
   home,
   hoursInput,
   lifeTools,
@@ -70,8 +75,10 @@ export const zhCN: Translations = {
   notifications,
   orders,
   payment,
+  products,
   promotions,
   queue,
+  rankings,
   recommendations,
   redPackets,
   reports,
@@ -83,6 +90,7 @@ export const zhCN: Translations = {
   staff,
   statement,
   validation,
+  vehicles,
   videos,
   vouchers,
   wallet,

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
+import { ReviewCooldownScreen } from '@/components/review/ReviewCooldownScreen';
 import { ReviewForm } from '@/components/review/ReviewForm';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PendingScreen, Screen } from '@/components/ui/Screen';
@@ -11,7 +11,7 @@ import { useCreateReview } from '@/hooks/reviews/useReviews';
 
 export function WriteReviewScreen({ merchantId }: { merchantId: string }) {
   const { t } = useTranslation();
-  const { formatDateTime, getMerchantName } = useFormatters();
+  const { getMerchantName } = useFormatters();
   const query = useMerchantPage(merchantId);
   const createReview = useCreateReview();
   const merchant = query.data;
@@ -31,18 +31,13 @@ export function WriteReviewScreen({ merchantId }: { merchantId: string }) {
   // After a submission the form stays mounted, so a refusal loses no text.
   if (nextReviewAt && createReview.isIdle) {
     return (
-      <Screen title={title}>
-        <EmptyState
-          icon={CalendarClock}
-          title={t('errors.review_cooldown')}
-          message={t('reviews.nextAllowed', { date: formatDateTime(nextReviewAt, merchant.timeZone) })}
-          action={
-            ownReview
-              ? { label: t('reviews.editOwn'), onPress: () => router.replace(`/reviews/${ownReview.id}/edit`) }
-              : undefined
-          }
-        />
-      </Screen>
+      <ReviewCooldownScreen
+        title={title}
+        heading={t('errors.review_cooldown')}
+        nextReviewAt={nextReviewAt}
+        timeZone={merchant.timeZone}
+        ownReview={ownReview}
+      />
     );
   }
   return (

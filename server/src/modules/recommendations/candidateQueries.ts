@@ -88,8 +88,8 @@ export function selectSimilarCandidates(
         (max(ARRAY[weight * similarity, source_index::real]))[2]::integer AS source_index
       FROM contributions GROUP BY neighbor_id ORDER BY score DESC, neighbor_id)
     SELECT id, score, (${sourceIds}::uuid[])[source_index] AS source_id
-    FROM scores,
-      LATERAL (SELECT id FROM merchants WHERE id = neighbor_id AND ${buildCandidateCondition(criteria)} OFFSET 0) eligible
+    FROM scores, LATERAL (
+      SELECT id FROM merchants WHERE id = neighbor_id AND ${buildCandidateCondition(criteria)} OFFSET 0) eligible
     ORDER BY score DESC, neighbor_id LIMIT ${limit}`,
   );
 }

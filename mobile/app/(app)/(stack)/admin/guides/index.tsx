@@ -1,0 +1,1 @@
+export { ManagedGuidesScreen as default } from '@/components/screens/guides/ManagedGuidesScreen';

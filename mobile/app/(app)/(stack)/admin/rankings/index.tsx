@@ -1,0 +1,1 @@
+export { ManagedRankingsScreen as default } from '@/components/screens/rankings/ManagedRankingsScreen';

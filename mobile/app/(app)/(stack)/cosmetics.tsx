@@ -1,0 +1,1 @@
+export { CosmeticsScreen as default } from '@/components/screens/products/CosmeticsScreen';

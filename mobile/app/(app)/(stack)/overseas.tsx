@@ -1,0 +1,1 @@
+export { OverseasScreen as default } from '@/components/screens/guides/OverseasScreen';

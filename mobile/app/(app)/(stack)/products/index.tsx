@@ -1,0 +1,1 @@
+export { ProductPickerScreen as default } from '@/components/screens/products/ProductPickerScreen';

@@ -1,0 +1,1 @@
+export { WeddingsScreen as default } from '@/components/screens/guides/WeddingsScreen';

@@ -1,0 +1,30 @@
+import type { Translations } from '../translations';
+
+export const products: Translations['products'] = {
+  title: '美妆',
+  search: '搜索品牌或产品',
+  allCategories: '全部',
+  categories: {
+    skincare: '护肤',
+    makeup: '彩妆',
+    fragrance: '香水',
+    hair_and_body: '洗护',
+  },
+  feedHeading: '最新',
+  feedHeadingAccent: '心得',
+  emptyHint: '最近用了什么？来写第一条心得吧。',
+  noPublishedReviews: '还没有已发布的评价',
+  reviewProduct: '写美妆心得',
+  writeReview: '写评价',
+  pickTitle: '选择产品',
+  noMatch: '没有找到相关产品',
+  noMatchHint: '添加这款产品，写下第一条评价吧。',
+  add: '添加产品',
+  brand: '品牌',
+  name: '产品名称',
+  nameHint: '按包装填写，不含品牌名。',
+  category: '分类',
+  continue: '下一步：写评价',
+  listingNote: '第一条评价发布后，产品才会公开展示。',
+  cooldown: '同一款产品每 30 天只能评价一次',
+};
