@@ -6,7 +6,7 @@ export const vehicles = {
   plateExample: '沪A12345',
   engineSuffix: 'Last 6 characters of the engine number',
   engineSuffixHint: 'It’s printed on your vehicle licence.',
-  privacy: 'These details go only to the lookup service, when you check.',
+  privacy: 'These details are saved to your account, and sent to the lookup service when you check.',
   submit: 'Save and check',
   checkAgain: 'Check again',
   checkedAt: 'Last checked: {{time}}',

@@ -8,7 +8,7 @@ export const vehicles: Translations['vehicles'] = {
   plateExample: '沪A12345',
   engineSuffix: '发动机号后 6 位',
   engineSuffixHint: '可在行驶证上找到。',
-  privacy: '这些信息仅在查询时发送给违章查询服务。',
+  privacy: '这些信息会保存在你的账号中，并在查询时发送给违章查询服务。',
   submit: '保存并查询',
   checkAgain: '重新查询',
   checkedAt: '上次查询：{{time}}',
