@@ -90,7 +90,7 @@ export type NightRange = z.output<typeof nightRangeSchema>;
 const nightlyStaySchema = nightRangeSchema.safeExtend({ kind: z.literal('nightly') });
 const hourlyStaySchema = z.object({ kind: z.literal('hourly'), checkIn: dateSchema, arrivalTime: timeSchema });
 
-export const staySchema = z.discriminatedUnion('kind', [nightlyStaySchema, hourlyStaySchema]);
+const staySchema = z.discriminatedUnion('kind', [nightlyStaySchema, hourlyStaySchema]);
 export type Stay = z.output<typeof staySchema>;
 
 const roomOfferSchema = roomTypeSchema.pick({ id: true, name: true, description: true, mediaId: true }).extend({

@@ -2,7 +2,7 @@ import type { DeliveryTerms, MenuItem } from '../menus';
 import type { CartLine } from '../takeoutSelection';
 import { divideHalfUp, sumAmounts } from './money';
 
-export type PricedCartLine = CartLine & { title: string; unitPrice: number };
+type PricedCartLine = CartLine & { title: string; unitPrice: number };
 
 export interface PricedCart {
   /** The lines whose item and variant are on sale. */

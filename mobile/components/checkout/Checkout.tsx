@@ -12,9 +12,11 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import type { TextButtonProps } from '@/components/ui/TextButton';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useCheckout } from '@/hooks/orders/useCheckout';
 import { usePayMethods } from '@/hooks/orders/usePayment';
+import { type RequestError, toRequestError } from '@/http/requestError';
 import { translateError } from '@/utils/translateError';
 import { RedPacketPicker } from './RedPacketPicker';
 import { RemovedPacketNotice } from './RemovedPacketNotice';
@@ -23,23 +25,38 @@ interface CheckoutProps {
   selection: OrderSelection;
   /** The refund terms. */
   footnote: string;
+  /** Validates typed input that does not affect the price, and submits the selection with it. */
+  completeSelection?: (submitSelection: (selection: OrderSelection) => void) => void;
+  /** What the buyer can do about a refusal, by its error code. */
+  errorActions?: Partial<Record<RequestError['code'], TextButtonProps>>;
   onOrderCreated?: () => void;
   /** The order type's summary and inputs. */
   children: ReactNode;
 }
 
 /** The one checkout screen of every order type. */
-export function Checkout({ selection, footnote, onOrderCreated, children }: CheckoutProps) {
+export function Checkout({
+  selection,
+  footnote,
+  completeSelection = (submitSelection) => submitSelection(selection),
+  errorActions,
+  onOrderCreated,
+  children,
+}: CheckoutProps) {
   const { t } = useTranslation();
   const { formatExactPrice } = useFormatters();
   const { selectedMethod } = usePayMethods();
   const { quote, selectRedPacket, submitOrder, isSubmitting, submitError } = useCheckout(selection, onOrderCreated);
   const amounts = quote.isError ? undefined : quote.data;
   const error = quote.error ?? submitError;
+  const retryAction = quote.isError ? { label: t('common.retry'), onPress: () => void quote.refetch() } : undefined;
 
-  function handlePay() {
+  function paySelection(finalSelection: OrderSelection) {
     if (amounts && selectedMethod) {
-      submitOrder({ ...selection, redPacketId: amounts.redPacketId, expectedTotal: amounts.total }, selectedMethod);
+      submitOrder(
+        { ...finalSelection, redPacketId: amounts.redPacketId, expectedTotal: amounts.total },
+        selectedMethod,
+      );
     }
   }
 
@@ -49,7 +66,7 @@ export function Checkout({ selection, footnote, onOrderCreated, children }: Chec
         <Notice
           tone="danger"
           message={translateError(error)}
-          action={quote.isError ? { label: t('common.retry'), onPress: () => void quote.refetch() } : undefined}
+          action={errorActions?.[toRequestError(error).code] ?? retryAction}
         />
       )}
       <Button
@@ -61,7 +78,7 @@ export function Checkout({ selection, footnote, onOrderCreated, children }: Chec
         isDisabled={!amounts || !selectedMethod || quote.isPlaceholderData}
         isLoading={isSubmitting}
         needsNetwork
-        onPress={handlePay}
+        onPress={() => completeSelection(paySelection)}
       />
     </>
   );

@@ -25,6 +25,11 @@ function VoucherCard({ voucher }: { voucher: Voucher }) {
         <Text variant="item" numberOfLines={2}>
           {voucher.title}
         </Text>
+        {voucher.subtitle ? (
+          <Text variant="caption" tone="foreground">
+            {voucher.subtitle}
+          </Text>
+        ) : null}
         <Text variant="caption" numberOfLines={1}>
           {getMerchantName(voucher.merchant)}
         </Text>

@@ -6,4 +6,6 @@ export const checkout = {
   total: 'Total',
   pay: 'Pay',
   payAmount: 'Pay {{amount}}',
+  nonRefundable: 'The cancellation deadline has passed, so this can’t be refunded.',
+  cancellableUntil: 'Free cancellation until {{time}}',
 };

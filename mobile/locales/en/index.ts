@@ -1,3 +1,4 @@
+import { addresses } from './addresses';
 import { admin } from './admin';
 import { blocks } from './blocks';
 import { bookingConsole } from './bookingConsole';
@@ -10,8 +11,12 @@ import { common } from './common';
 import { deals } from './deals';
 import { drafts } from './drafts';
 import { errors } from './errors';
+import { filmConsole } from './filmConsole';
+import { films } from './films';
 import { guides } from './guides';
 import { home } from './home';
+import { hotelConsole } from './hotelConsole';
+import { hotels } from './hotels';
 import { hoursInput } from './hoursInput';
 import { lifeTools } from './lifeTools';
 import { map } from './map';
@@ -39,6 +44,8 @@ import { search } from './search';
 import { signIn } from './signIn';
 import { staff } from './staff';
 import { statement } from './statement';
+import { takeout } from './takeout';
+import { takeoutConsole } from './takeoutConsole';
 import { validation } from './validation';
 import { vehicles } from './vehicles';
 import { videos } from './videos';
@@ -47,6 +54,7 @@ import { wallet } from './wallet';
 import { watch } from './watch';
 
 export const en = {
+  addresses,
   admin,
   blocks,
   bookingConsole,
@@ -59,8 +67,12 @@ export const en = {
   deals,
   drafts,
   errors,
+  filmConsole,
+  films,
   guides,
   home,
+  hotelConsole,
+  hotels,
   hoursInput,
   lifeTools,
   map,
@@ -88,6 +100,8 @@ export const en = {
   signIn,
   staff,
   statement,
+  takeout,
+  takeoutConsole,
   validation,
   vehicles,
   videos,

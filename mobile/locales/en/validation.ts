@@ -18,4 +18,7 @@ export const validation = {
   beforeStart: 'This can’t be before the start.',
   plate: 'Enter a plate such as 沪A12345.',
   belowMinAge: 'This can’t be below the youngest age.',
+  duplicateName: 'Use a different name for each.',
+  noSeats: 'Add at least one seat.',
+  windowTooShort: 'Leave enough time for one whole stay.',
 };

@@ -8,4 +8,6 @@ export const checkout: Translations['checkout'] = {
   total: '合计',
   pay: '支付',
   payAmount: '支付 {{amount}}',
+  nonRefundable: '已过免费取消时限，购买后不可退款。',
+  cancellableUntil: '{{time}} 前可免费取消',
 };

@@ -1,4 +1,5 @@
 import type { Translations } from '../translations';
+import { addresses } from './addresses';
 import { admin } from './admin';
 import { blocks } from './blocks';
 import { bookingConsole } from './bookingConsole';
@@ -11,8 +12,12 @@ import { common } from './common';
 import { deals } from './deals';
 import { drafts } from './drafts';
 import { errors } from './errors';
+import { filmConsole } from './filmConsole';
+import { films } from './films';
 import { guides } from './guides';
 import { home } from './home';
+import { hotelConsole } from './hotelConsole';
+import { hotels } from './hotels';
 import { hoursInput } from './hoursInput';
 import { lifeTools } from './lifeTools';
 import { map } from './map';
@@ -40,6 +45,8 @@ import { search } from './search';
 import { signIn } from './signIn';
 import { staff } from './staff';
 import { statement } from './statement';
+import { takeout } from './takeout';
+import { takeoutConsole } from './takeoutConsole';
 import { validation } from './validation';
 import { vehicles } from './vehicles';
 import { videos } from './videos';
@@ -48,6 +55,7 @@ import { wallet } from './wallet';
 import { watch } from './watch';
 
 export const zhCN: Translations = {
+  addresses,
   admin,
   blocks,
   bookingConsole,
@@ -60,8 +68,12 @@ export const zhCN: Translations = {
   deals,
   drafts,
   errors,
+  filmConsole,
+  films,
   guides,
   home,
+  hotelConsole,
+  hotels,
   hoursInput,
   lifeTools,
   map,
@@ -89,6 +101,8 @@ export const zhCN: Translations = {
   signIn,
   staff,
   statement,
+  takeout,
+  takeoutConsole,
   validation,
   vehicles,
   videos,

@@ -20,4 +20,7 @@ export const validation: Translations['validation'] = {
   beforeStart: '结束不能早于开始。',
   plate: '请输入正确的车牌号，如 沪A12345',
   belowMinAge: '不能小于最小年龄',
+  duplicateName: '名称不能重复。',
+  noSeats: '请至少保留一个座位。',
+  windowTooShort: '时段需至少容纳一次完整入住。',
 };

@@ -9,6 +9,7 @@ import { OrderReferences } from '@/components/order/OrderReferences';
 import { OrderTimeline } from '@/components/order/OrderTimeline';
 import { ReceiptCard } from '@/components/order/ReceiptCard';
 import { RefundCard } from '@/components/order/RefundCard';
+import { TakeoutTracking } from '@/components/takeout/TakeoutTracking';
 import { Button } from '@/components/ui/Button';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Row } from '@/components/ui/Row';
@@ -78,18 +79,20 @@ export function OrderScreen({ orderId }: { orderId: string }) {
   if (!order) {
     return <PendingScreen title={t('orders.detailTitle')} query={query} />;
   }
+  const isTracked = order.type === 'takeout' && order.paidAt !== null;
   return (
     <Screen
       title={t('orders.detailTitle')}
       query={query}
       footer={order.status === 'created' && <UnpaidOrderActions order={order} />}
     >
+      {isTracked && <TakeoutTracking order={order} />}
       {order.type === 'scan_pay' && order.paidAt ? <ReceiptCard receipt={order} /> : <OrderCard order={order} />}
       {order.refunds.map((refund) => (
         <RefundCard key={refund.id} refund={refund} />
       ))}
       {order.paidAt ? <OrderVouchers orderId={orderId} /> : null}
-      <OrderTimeline order={order} />
+      {!isTracked && <OrderTimeline order={order} />}
       <OrderBill order={order} />
       <OrderReferences order={order} />
     </Screen>

@@ -45,6 +45,11 @@ function RedeemedVoucher({ voucher, onNext }: { voucher: Voucher; onNext: () => 
         <Text variant="item" className="text-center">
           {voucher.title}
         </Text>
+        {voucher.subtitle ? (
+          <Text weight="medium" className="text-center">
+            {voucher.subtitle}
+          </Text>
+        ) : null}
         <Text variant="caption">{formatCode(voucher.code)}</Text>
         {voucher.terms ? (
           <Text tone="foreground-muted" className="text-center">

@@ -109,6 +109,16 @@ describe('date overrides', () => {
     expect(await fetchQuoteErrorCode(hotel, STAY)).toBe('room_unavailable');
   });
 
+  it('applies a later roomCount to a night whose override changed only the price', async () => {
+    const hotel = await createHotel();
+    const { id, owner, roomType } = hotel;
+    await readBody(putOverride(hotel, { firstDate: STAY.checkIn, price: 45000, roomCount: roomType.roomCount }));
+
+    await readBody(owner.put(`/merchants/${id}/room-types/${roomType.id}`, { ...roomType, roomCount: 3 }));
+
+    expect((await fetchOffer(hotel)).nightly.availableCount).toBe(3);
+  });
+
   it('refuses the room type of another hotel', async () => {
     const { roomType } = await createHotel();
 

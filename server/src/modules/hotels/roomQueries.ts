@@ -58,6 +58,7 @@ export function selectRoomNights(
   );
 }
 
+/** A value equal to the room type's own is stored as null, so that it follows later edits of the room type. */
 export async function upsertRoomOverrides(
   database: Database,
   roomTypeId: string,
@@ -67,8 +68,9 @@ export async function upsertRoomOverrides(
     database,
     sql`
     INSERT INTO room_overrides (room_type_id, date, price, room_count)
-    SELECT ${roomTypeId}, generate_series(${firstDate}::date, ${lastDate}::date, interval '1 day')::date, ${price},
-      ${roomCount}
+    SELECT id, generate_series(${firstDate}::date, ${lastDate}::date, interval '1 day')::date,
+      nullif(${price}, price), nullif(${roomCount}, room_count)
+    FROM room_types WHERE id = ${roomTypeId}
     ON CONFLICT (room_type_id, date) DO UPDATE SET price = excluded.price, room_count = excluded.room_count`,
   );
 }

@@ -1,0 +1,1 @@
+export { ArrivalsScreen as default } from '@/components/screens/hotelConsole/ArrivalsScreen';

@@ -1,0 +1,1 @@
+export { DeliverySettingsScreen as default } from '@/components/screens/takeoutConsole/DeliverySettingsScreen';

@@ -1,0 +1,1 @@
+export { FilmEditorScreen as default } from '@/components/screens/filmConsole/FilmEditorScreen';

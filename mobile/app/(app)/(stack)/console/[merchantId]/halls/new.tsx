@@ -1,0 +1,1 @@
+export { HallEditorScreen as default } from '@/components/screens/filmConsole/HallEditorScreen';

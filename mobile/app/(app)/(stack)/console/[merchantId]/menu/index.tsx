@@ -1,0 +1,1 @@
+export { ManagedMenuScreen as default } from '@/components/screens/takeoutConsole/ManagedMenuScreen';

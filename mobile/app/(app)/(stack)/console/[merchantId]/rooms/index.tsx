@@ -1,0 +1,1 @@
+export { RoomTypesScreen as default } from '@/components/screens/hotelConsole/RoomTypesScreen';

@@ -1,0 +1,1 @@
+export { RoomTypeEditorScreen as default } from '@/components/screens/hotelConsole/RoomTypeEditorScreen';

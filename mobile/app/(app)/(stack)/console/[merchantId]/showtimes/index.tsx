@@ -1,0 +1,1 @@
+export { CinemaConsoleScreen as default } from '@/components/screens/filmConsole/CinemaConsoleScreen';

@@ -1,0 +1,1 @@
+export { TakeoutOrdersScreen as default } from '@/components/screens/takeoutConsole/TakeoutOrdersScreen';

@@ -1,0 +1,1 @@
+export { NowShowingScreen as default } from '@/components/screens/films/NowShowingScreen';

@@ -1,0 +1,1 @@
+export { TakeoutListScreen as default } from '@/components/screens/takeout/TakeoutListScreen';

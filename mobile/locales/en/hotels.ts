@@ -1,0 +1,27 @@
+export const hotels = {
+  kinds: {
+    nightly: 'Nightly',
+    hourly: 'Hourly',
+  },
+  nights: 'Nights',
+  nightCount_one: '{{count}} night',
+  nightCount_other: '{{count}} nights',
+  totalForNights_one: 'Total for {{count}} night',
+  totalForNights_other: 'Total for {{count}} nights',
+  hourCount_one: '{{count}} hour',
+  hourCount_other: '{{count}} hours',
+  roomsLeft_one: '{{count}} room left',
+  roomsLeft_other: '{{count}} rooms left',
+  book: 'Book',
+  unavailable: 'Unavailable',
+  chooseArrival: 'When will you arrive?',
+  empty: {
+    nightly: 'No rooms on sale here',
+    hourly: 'No hourly rooms here',
+  },
+  findOther: 'Find another hotel',
+  guestName: 'Guest name',
+  guestNamePlaceholder: 'As on their ID',
+  guestPhone: 'Phone number',
+  checkInNote: 'Show your voucher and ID at the desk. There’s no refund after the cancellation deadline.',
+};
