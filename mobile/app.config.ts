@@ -1,11 +1,13 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { createAppConfig } from './createAppConfig';
+import { readApiUrl } from './readApiUrl';
 
 const config: ExpoConfig = createAppConfig({
   name: 'Tandian',
+  chineseName: '探店',
   applicationId: 'app.tandian',
-  apiUrl: process.env.API_URL,
+  apiUrl: readApiUrl(),
 });
 
 export default config;

@@ -1,13 +1,15 @@
 import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { THEME_COLORS } from './constants/theme';
+import { permissions as chinesePermissions } from './locales/zh-CN/permissions';
 import { addPaymentConfig } from './plugins/addPaymentConfig';
 import { mapPlugins } from './plugins/mapPlugins';
-import { mediaPlugins } from './plugins/mediaPlugins';
 import { notificationPlugins } from './plugins/notificationPlugins';
+import { BLOCKED_ANDROID_PERMISSIONS, permissionPlugins } from './plugins/permissionPlugins';
 
 interface AppIdentity {
   name: string;
+  chineseName: string;
   applicationId: string;
   apiUrl?: string;
 }
@@ -17,7 +19,7 @@ function getAssetPath(fileName: string): string {
   return path.join(__dirname, 'assets', fileName);
 }
 
-export function createAppConfig({ name, applicationId, apiUrl }: AppIdentity): ExpoConfig {
+export function createAppConfig({ name, chineseName, applicationId, apiUrl }: AppIdentity): ExpoConfig {
   const config: ExpoConfig = {
     name,
     slug: 'tandian',
@@ -27,13 +29,29 @@ export function createAppConfig({ name, applicationId, apiUrl }: AppIdentity): E
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: getAssetPath('icon.png'),
-    ios: { bundleIdentifier: applicationId },
+    locales: {
+      'zh-Hans': {
+        ios: {
+          CFBundleDisplayName: chineseName,
+          NSCameraUsageDescription: chinesePermissions.camera,
+          NSLocationWhenInUseUsageDescription: chinesePermissions.location,
+          NSPhotoLibraryUsageDescription: chinesePermissions.photos,
+        },
+        android: { app_name: chineseName },
+      },
+    },
+    ios: { bundleIdentifier: applicationId, config: { usesNonExemptEncryption: false } },
     android: {
       package: applicationId,
+      // A backup would copy the cached voucher codes off the phone.
+      allowBackup: false,
+      blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
       adaptiveIcon: { foregroundImage: getAssetPath('adaptive-icon.png'), backgroundColor: THEME_COLORS.light.accent },
     },
     plugins: [
       'expo-router',
+      'expo-video',
+      ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
       [
         'expo-splash-screen',
         {
@@ -43,22 +61,11 @@ export function createAppConfig({ name, applicationId, apiUrl }: AppIdentity): E
           dark: { backgroundColor: THEME_COLORS.dark.background },
         },
       ],
-      ['expo-secure-store', { faceIDPermission: false }],
-      [
-        'expo-camera',
-        {
-          cameraPermission: 'Tandian uses the camera to read QR codes.',
-          microphonePermission: false,
-          recordAudioAndroid: false,
-        },
-      ],
-      ['expo-location', { locationWhenInUsePermission: 'Tandian uses your location to show places near you.' }],
-      'expo-localization',
+      ...permissionPlugins,
       ...mapPlugins,
-      ...mediaPlugins,
       ...notificationPlugins,
     ],
-    extra: { apiUrl },
+    extra: { apiUrl, bugsnagApiKey: process.env.BUGSNAG_API_KEY },
   };
   return addPaymentConfig(config, process.env);
 }

@@ -1,4 +1,4 @@
 import { registerApp } from './registerApp';
-import { nativeServices } from './services/nativeServices';
+import { createNativeServices } from './services/nativeServices';
 
-registerApp(nativeServices);
+registerApp(createNativeServices());

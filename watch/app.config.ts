@@ -2,6 +2,8 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { THEME_COLORS } from '../mobile/constants/theme';
 
+import { readApiUrl } from '../mobile/readApiUrl';
+
 const config: ExpoConfig = {
   name: 'Tandian',
   slug: 'tandian-watch',
@@ -24,7 +26,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: ['./plugins/withWearOs', 'expo-location', 'expo-localization'],
-  extra: { apiUrl: process.env.API_URL },
+  extra: { apiUrl: readApiUrl() },
 };
 
 export default config;

@@ -9,6 +9,7 @@ export type Locale = z.infer<typeof localeSchema>;
 export const userSchema = z.object({
   id: idSchema,
   nickname: z.string(),
+  avatarMediaId: idSchema.nullable(),
   avatarUrl: z.string().nullable(),
   phoneMasked: z.string(),
   role: z.enum(['consumer', 'merchant_staff', 'admin']),
@@ -30,7 +31,12 @@ const signInCodeSchema = z
 const refreshTokenBodySchema = z.object({ refreshToken: z.string().max(200) });
 
 const profileUpdateSchema = z
-  .object({ nickname: createTextSchema(1, 24), cityId: cityIdSchema, locale: localeSchema })
+  .object({
+    nickname: createTextSchema(1, 24),
+    avatarMediaId: idSchema.nullable(),
+    cityId: cityIdSchema,
+    locale: localeSchema,
+  })
   .partial();
 export type ProfileUpdate = z.output<typeof profileUpdateSchema>;
 

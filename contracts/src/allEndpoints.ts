@@ -1,4 +1,5 @@
 import type { Endpoint } from './endpoint';
+import { accountDataEndpoints } from './accountData';
 import { accountEndpoints } from './accounts';
 import { addressEndpoints } from './addresses';
 import { adminOrderEndpoints } from './adminOrders';
@@ -41,6 +42,7 @@ import { voucherEndpoints } from './vouchers';
 import { watchEndpoints } from './watch';
 
 const endpointGroups: Record<string, Endpoint>[] = [
+  accountDataEndpoints,
   accountEndpoints,
   addressEndpoints,
   adminOrderEndpoints,

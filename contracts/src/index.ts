@@ -1,3 +1,4 @@
+export * from './accountData';
 export * from './accounts';
 export * from './addresses';
 export * from './adminOrders';

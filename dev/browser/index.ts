@@ -11,6 +11,7 @@ import { BrowserDateTimePicker } from './standIns/dateTimePicker';
 import { browserFileSharing } from './standIns/fileSharing';
 import { browserMap } from './standIns/map';
 import { browserMedia } from './standIns/media';
+import { browserNetwork } from './standIns/network';
 import { browserNotifications } from './standIns/notifications';
 import { browserSecureStorage } from './standIns/secureStorage';
 
@@ -20,6 +21,8 @@ const apiUrl = localStorage.getItem('apiUrl') ?? DEV_API_URL;
 const services: DeviceServices = {
   apiUrl,
   secureStorage: browserSecureStorage,
+  network: browserNetwork,
+  crashReporter: null,
   location: nativeLocation,
   camera: browserCamera,
   DateTimePicker: BrowserDateTimePicker,

@@ -1,3 +1,4 @@
 import '../global.css';
 
 export { RootLayout as default } from '@/components/app/RootLayout';
+export { CrashScreen as ErrorBoundary } from '@/components/app/CrashScreen';

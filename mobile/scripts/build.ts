@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -7,12 +7,8 @@ const DEV_SOURCE_PATTERN = /^\/dev\//;
 const ENTRY_SOURCE_PATTERN = /^\/\w+\/index\.ts$/;
 
 function runExpo(...commandArguments: string[]): void {
-  execFileSync('expo', commandArguments, { stdio: 'inherit' });
-}
-
-function assertHttpsApiUrl(apiUrl: string): void {
-  if (!URL.canParse(apiUrl) || new URL(apiUrl).protocol !== 'https:') {
-    console.error(`API_URL must be the HTTPS address of the server, received "${apiUrl}"`);
+  const { status } = spawnSync('expo', commandArguments, { stdio: 'inherit' });
+  if (status !== 0) {
     process.exit(1);
   }
 }
@@ -29,7 +25,6 @@ function assertNoDevSources(sourceMapPath: string): void {
   console.log(`${sourceMapPath}: ${sources.length} modules, none from dev/`);
 }
 
-assertHttpsApiUrl(process.env.API_URL ?? '');
 runExpo('export', '--source-maps', '--output-dir', 'dist');
 const sourceMapNames = readdirSync('dist', { recursive: true, encoding: 'utf8' }).filter((name) =>
   name.endsWith('.map'),

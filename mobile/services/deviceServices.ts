@@ -1,10 +1,12 @@
 import { createContext, use } from 'react';
 import type { CameraService } from './camera';
+import type { CrashReporter } from './crashReporter';
 import type { DateTimePicker } from './dateTimePicker';
 import type { FileSharing } from './fileSharing';
 import type { LocationService } from './location';
 import type { MapService } from './map/mapService';
 import type { MediaService } from './media/mediaService';
+import type { NetworkMonitor } from './network';
 import type { NotificationService } from './notifications/notificationService';
 import type { PaymentLauncher } from './paymentLauncher';
 import type { PushGateway } from './push/pushGateway';
@@ -14,6 +16,9 @@ import type { SecureStorage } from './secureStorage';
 export interface DeviceServices {
   apiUrl: string;
   secureStorage: SecureStorage;
+  network: NetworkMonitor;
+  /** Null when the build has no crash reporting key. */
+  crashReporter: CrashReporter | null;
   location: LocationService;
   camera: CameraService;
   DateTimePicker: DateTimePicker;

@@ -1,5 +1,11 @@
 import type { Coordinates } from '@tandian/contracts';
-import { create } from 'zustand';
+import { z } from 'zod';
+import { createPersistedStore } from './createPersistedStore';
 
-/** The last position read in this launch. It is never stored. */
-export const usePositionStore = create<{ position: Coordinates | null }>(() => ({ position: null }));
+/** The phone's last known position. */
+export const usePositionStore = createPersistedStore<{ position: Coordinates | null }>({
+  name: 'position',
+  scope: 'device',
+  schema: z.object({ position: z.object({ lat: z.number(), lng: z.number() }).nullable() }),
+  initialState: { position: null },
+});

@@ -1,5 +1,6 @@
 import type { ServerContext } from './infrastructure/context';
 import type { ServerModule } from './infrastructure/serverModule';
+import { createAccountDeletionModule } from './modules/accountDeletion/routes';
 import { createBlocksModule } from './modules/accounts/blockRoutes';
 import { createAccountsModule } from './modules/accounts/routes';
 import { createAdministrationModule } from './modules/administration/routes';
@@ -63,6 +64,7 @@ export function createOrderContext(context: ServerContext): OrderContext {
 
 export function createModules(context: OrderContext): ServerModule[] {
   return [
+    createAccountDeletionModule(context),
     createBlocksModule(context),
     createAccountsModule(context),
     createAdministrationModule(context),

@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Heading } from '@/components/ui/Heading';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { CodeStep } from './CodeStep';
+import { LegalLinks } from './LegalLinks';
 import { PhoneStep, type SentCode } from './PhoneStep';
 
 export function SignInForm({ onSignedIn }: { onSignedIn?: () => void }) {
@@ -18,6 +20,10 @@ export function SignInForm({ onSignedIn }: { onSignedIn?: () => void }) {
       ) : (
         <PhoneStep onCodeSent={setSentCode} />
       )}
+      <Text variant="caption" className="-mb-3 mt-3 text-center">
+        {t('signIn.agreement')}
+      </Text>
+      <LegalLinks />
     </Screen>
   );
 }

@@ -1,11 +1,15 @@
 import { Stack } from 'expo-router';
 import { PushConnection } from '@/components/notification/PushConnection';
 import { CityPickerScreen } from '@/components/screens/cities/CityPickerScreen';
+import { usePendingSignOut } from '@/hooks/account/useSignOut';
 import { useProfileSync } from '@/hooks/cities/useCities';
+import { useVoucherPrefetch } from '@/hooks/vouchers/useVouchers';
 import { useCityStore } from '@/stores/cityStore';
 
 function AppStack() {
   useProfileSync();
+  usePendingSignOut();
+  useVoucherPrefetch();
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />

@@ -29,20 +29,6 @@ export function useVerifySignInCode(onSignedIn?: () => void) {
   });
 }
 
-/** Signs out on this phone at once, even when the server cannot be reached. */
-export function useSignOut(): () => void {
-  const revokeSession = useEndpointMutation(accountEndpoints.signOut, {
-    meta: { isErrorHandled: true, keepsQueries: true },
-  });
-  return () => {
-    const session = getSession();
-    setSession(null);
-    if (session) {
-      revokeSession.mutate({ body: { refreshToken: session.refreshToken } });
-    }
-  };
-}
-
 /** Runs `action` now, or for a guest after they have signed in. A whole screen uses `SignInGate` instead. */
 export function runSignedIn(action: () => void): void {
   if (getSession()) {

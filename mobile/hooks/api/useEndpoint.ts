@@ -8,29 +8,20 @@ import {
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import type { z } from 'zod';
+import { buildQueryKey } from '@/http/queryKey';
 import type { RequestError } from '@/http/requestError';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useApiClient } from './useApiClient';
 
 type QueryOptions<E extends Endpoint> = Pick<
   UseQueryOptions<EndpointResponse<E>>,
-  'staleTime' | 'refetchInterval' | 'placeholderData'
+  'staleTime' | 'refetchInterval' | 'placeholderData' | 'initialData' | 'initialDataUpdatedAt'
 > & { enabled?: boolean };
 type MutationOptions<E extends Endpoint> = Pick<
   UseMutationOptions<EndpointResponse<E>, RequestError, EndpointInput<E>>,
   'onSuccess' | 'onError' | 'meta'
 >;
 type PagedEndpoint = Endpoint & { query: z.ZodObject; response: z.ZodType<Page<unknown>> };
-
-/** The key starts with the account, so a response never appears under another one. */
-export function buildQueryKey(
-  accountId: string | null,
-  endpoint: Endpoint,
-  input: unknown,
-  kind: 'single' | 'pages' | 'editor' = 'single',
-) {
-  return [accountId, endpoint.path, kind, input];
-}
 
 export function useAccountId(): string | null {
   return useSessionStore((state) => state.session?.user.id ?? null);

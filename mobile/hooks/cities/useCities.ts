@@ -3,6 +3,7 @@ import Fuse from 'fuse.js';
 import { useEffect, useMemo } from 'react';
 import { useCityStore } from '@/stores/cityStore';
 import { useAccountId, useEndpointMutation, useEndpointQuery } from '../api/useEndpoint';
+import { useIsOnline } from '../app/useIsOnline';
 import { useLocale } from '../app/useLocale';
 
 export function useCities() {
@@ -50,12 +51,13 @@ export function useProfileSync(): void {
   const accountId = useAccountId();
   const cityId = useCity().id;
   const locale = useLocale();
+  const isOnline = useIsOnline();
   const { mutate } = useEndpointMutation(accountEndpoints.updateProfile, {
     meta: { isErrorHandled: true, keepsQueries: true },
   });
   useEffect(() => {
-    if (accountId) {
+    if (accountId && isOnline) {
       mutate({ body: { cityId, locale } });
     }
-  }, [accountId, cityId, locale, mutate]);
+  }, [accountId, isOnline, cityId, locale, mutate]);
 }

@@ -1,8 +1,12 @@
-import { dealEndpoints } from '@tandian/contracts';
+import { dealEndpoints, merchantPageEndpoints } from '@tandian/contracts';
+import { useCachedItem } from '../api/useCachedItem';
 import { useEditorQuery, useEndpointMutation, useEndpointPages, useEndpointQuery } from '../api/useEndpoint';
 
 export function useDeal(dealId: string) {
-  return useEndpointQuery(dealEndpoints.getDeal, { params: { dealId } }, { staleTime: 0 });
+  const cachedDeal = useCachedItem(merchantPageEndpoints.getMerchantPage, ({ deals }) =>
+    deals.find(({ id }) => id === dealId),
+  );
+  return useEndpointQuery(dealEndpoints.getDeal, { params: { dealId } }, { ...cachedDeal, staleTime: 0 });
 }
 
 export function useEditedDeal(dealId: string) {

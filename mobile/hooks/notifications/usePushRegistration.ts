@@ -4,6 +4,7 @@ import { useDeviceServices } from '@/services/deviceServices';
 import { usePushStore } from '@/stores/pushStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useApiClient } from '../api/useApiClient';
+import { useIsOnline } from '../app/useIsOnline';
 
 /** Keeps the push gateway registered with the current access token. */
 export function usePushRegistration(): void {
@@ -11,9 +12,10 @@ export function usePushRegistration(): void {
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
   const accessToken = useSessionStore((state) => state.session?.accessToken);
+  const isOnline = useIsOnline();
 
   useEffect(() => {
-    if (!accessToken) {
+    if (!accessToken || !isOnline) {
       return;
     }
     const unsubscribe = push.onStatusChange((status) => {
@@ -31,5 +33,5 @@ export function usePushRegistration(): void {
       push.unregister();
       unsubscribe();
     };
-  }, [push, apiClient, queryClient, accessToken]);
+  }, [push, apiClient, queryClient, accessToken, isOnline]);
 }

@@ -1,6 +1,7 @@
 import { queueEndpoints, type QueueTicket } from '@tandian/contracts';
 import { useQueryClient } from '@tanstack/react-query';
-import { buildQueryKey, useAccountId, useEndpointMutation, useEndpointQuery } from '../api/useEndpoint';
+import { buildQueryKey } from '@/http/queryKey';
+import { useAccountId, useEndpointMutation, useEndpointQuery } from '../api/useEndpoint';
 import {
   POLL_INTERVAL_MS,
   useLiveQueryOptions,

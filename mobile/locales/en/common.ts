@@ -37,4 +37,7 @@ export const common = {
   dateOf: '{{label}}, date',
   timeOf: '{{label}}, time',
   remove: 'Remove {{name}}',
+  crashTitle: 'Tandian ran into a problem.',
+  crashMessage: 'Your orders and vouchers are safe.',
+  restart: 'Start again',
 };

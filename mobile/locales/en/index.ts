@@ -18,6 +18,7 @@ import { home } from './home';
 import { hotelConsole } from './hotelConsole';
 import { hotels } from './hotels';
 import { hoursInput } from './hoursInput';
+import { legal } from './legal';
 import { lifeTools } from './lifeTools';
 import { map } from './map';
 import { me } from './me';
@@ -30,6 +31,7 @@ import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { orders } from './orders';
 import { payment } from './payment';
+import { permissions } from './permissions';
 import { products } from './products';
 import { promotions } from './promotions';
 import { queue } from './queue';
@@ -74,6 +76,7 @@ export const en = {
   hotelConsole,
   hotels,
   hoursInput,
+  legal,
   lifeTools,
   map,
   me,
@@ -86,6 +89,7 @@ export const en = {
   notifications,
   orders,
   payment,
+  permissions,
   products,
   promotions,
   queue,

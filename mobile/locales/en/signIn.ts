@@ -10,4 +10,5 @@ export const signIn = {
   changePhone: 'Use another number',
   resend: 'Send a new code',
   resendIn: 'New code in {{secondsLeft}} s',
+  agreement: 'By signing in, you agree to these:',
 };

@@ -39,4 +39,7 @@ export const common: Translations['common'] = {
   dateOf: '{{label}}日期',
   timeOf: '{{label}}时间',
   remove: '移除{{name}}',
+  crashTitle: '探店遇到了问题。',
+  crashMessage: '你的订单和券不受影响。',
+  restart: '重新打开',
 };

@@ -19,6 +19,7 @@ import { home } from './home';
 import { hotelConsole } from './hotelConsole';
 import { hotels } from './hotels';
 import { hoursInput } from './hoursInput';
+import { legal } from './legal';
 import { lifeTools } from './lifeTools';
 import { map } from './map';
 import { me } from './me';
@@ -31,6 +32,7 @@ import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { orders } from './orders';
 import { payment } from './payment';
+import { permissions } from './permissions';
 import { products } from './products';
 import { promotions } from './promotions';
 import { queue } from './queue';
@@ -75,6 +77,7 @@ export const zhCN: Translations = {
   hotelConsole,
   hotels,
   hoursInput,
+  legal,
   lifeTools,
   map,
   me,
@@ -87,6 +90,7 @@ export const zhCN: Translations = {
   notifications,
   orders,
   payment,
+  permissions,
   products,
   promotions,
   queue,

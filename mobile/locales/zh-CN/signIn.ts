@@ -12,4 +12,5 @@ export const signIn: Translations['signIn'] = {
   changePhone: '更换手机号',
   resend: '重新获取',
   resendIn: '{{secondsLeft}} 秒后可重新获取',
+  agreement: '登录即表示你同意：',
 };

@@ -2,6 +2,7 @@ import { TextInput, View } from 'react-native';
 import { createSocketPushGateway } from '@/services/push/socketPushGateway';
 import { createFakeMap } from './fakeMap';
 import { createFakeMedia } from './fakeMedia';
+import { createFakeNetwork } from './fakeNetwork';
 import { createFakeNotifications } from './fakeNotifications';
 import { server } from './server';
 
@@ -29,6 +30,8 @@ export function createTestServices(overrides = {}) {
   return {
     apiUrl: server.getTestServer().url,
     secureStorage: createMemoryStorage(),
+    network: createFakeNetwork(),
+    crashReporter: null,
     location: { getPosition: async () => null },
     camera: { requestPermission: async () => true, Viewfinder: (props) => <View testID="viewfinder" {...props} /> },
     DateTimePicker: ({ label, value, onChange }) => (

@@ -8,7 +8,7 @@ import {
   queryRow,
 } from '../../infrastructure/database';
 
-type UserRow = Omit<User, 'avatarUrl' | 'phoneMasked'> & { phone: string; avatarMediaId: string | null };
+type UserRow = Omit<User, 'avatarUrl' | 'phoneMasked'> & { phone: string };
 
 export function selectUser(database: Database, userId: string): Promise<UserRow> {
   return queryRow(
@@ -49,6 +49,7 @@ export async function updateUser(database: Database, userId: string, update: Pro
     sql`
     UPDATE users SET
       nickname = coalesce(${update.nickname}, nickname),
+      avatar_media_id = ${update.avatarMediaId === undefined ? sql`avatar_media_id` : update.avatarMediaId},
       city_id = coalesce(${update.cityId}, city_id),
       locale = coalesce(${update.locale}, locale)
     WHERE id = ${userId}`,

@@ -1,8 +1,9 @@
 import { getMediaPath, maskPhone, type ProfileUpdate, type User } from '@tandian/contracts';
 import type { ServerContext } from '../../infrastructure/context';
 import { computeHmac, generateCode } from '../../infrastructure/crypto';
-import type { Database } from '../../infrastructure/database';
+import { type Database, runInTransaction } from '../../infrastructure/database';
 import { getCity } from '../cities/service';
+import { replaceAttachedMedia } from '../media/service';
 import { markUserAdmin, selectUser, updateUser, upsertUser } from './userQueries';
 
 /** Nicknames are public, so the default one contains no part of the phone number. */
@@ -38,6 +39,16 @@ export async function updateProfile(context: ServerContext, userId: string, upda
   if (update.cityId !== undefined) {
     await getCity(context.pool, update.cityId);
   }
-  await updateUser(context.pool, userId, update);
+  await runInTransaction(context.pool, async (client) => {
+    if (update.avatarMediaId !== undefined) {
+      await replaceAttachedMedia(client, {
+        entityId: userId,
+        userId,
+        mediaIds: [update.avatarMediaId],
+        visibility: 'public',
+      });
+    }
+    await updateUser(client, userId, update);
+  });
   return getProfile(context, userId);
 }

@@ -1,0 +1,15 @@
+export function createFakeNetwork() {
+  const listeners = new Set();
+  let isOnline = true;
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => listeners.delete(listener);
+    },
+    setOnline(isNowOnline) {
+      isOnline = isNowOnline;
+      listeners.forEach((listener) => listener(isOnline));
+    },
+  };
+}
