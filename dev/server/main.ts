@@ -12,7 +12,7 @@ async function main(): Promise<void> {
     publicUrl: process.env.PUBLIC_URL,
     prepareData: (context) => seedDemoData(context, process.env.DEMO_DATA_DIRECTORY),
   });
-  await server.jobRunner.start();
+  server.jobRunner.start();
   server.context.gateways.sms.on('message', ({ phone, code }) => console.log(`Sign-in code for ${phone}: ${code}`));
 
   console.log(`API: ${server.url}`);

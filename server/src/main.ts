@@ -48,7 +48,7 @@ async function main(): Promise<void> {
   if (settings.METRICS_PORT !== undefined) {
     await once(metricsServer.listen(settings.METRICS_PORT, settings.METRICS_HOST), 'listening');
   }
-  await server.jobRunner.start();
+  server.jobRunner.start();
   await once(server.httpServer.listen(settings.PORT, settings.HOST), 'listening');
   logger.info({ address: server.httpServer.address(), metricsAddress: metricsServer.address() }, 'listening');
 

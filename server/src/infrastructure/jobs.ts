@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { Logger as WorkerLogger, parseCronItems, run, runOnce, type Runner, type TaskList } from 'graphile-worker';
 import type { Logger } from 'pino';
 import sql from 'sql-template-tag';
@@ -6,6 +7,7 @@ import { type Database, executeStatement } from './database';
 import type { ServerModule } from './serverModule';
 
 const JOB_CONCURRENCY = 4;
+const RESTART_DELAY_MS = 1000;
 
 /** Inside a transaction, the job exists only if that transaction commits. It replaces an identical waiting job. */
 export async function enqueueJob(database: Database, name: string, payload: object): Promise<void> {
@@ -21,7 +23,7 @@ export function createWorkerLogger(logger: Logger): WorkerLogger {
 }
 
 export interface JobRunner {
-  start(): Promise<void>;
+  start(): void;
   /** Waits for running jobs. */
   stop(): Promise<void>;
   /** Runs every periodic task once, then the queued jobs. */
@@ -45,13 +47,31 @@ export function createJobRunner(context: ServerContext, modules: ServerModule[])
   ]);
   const options = { pgPool: context.pool, taskList, logger: createWorkerLogger(context.logger), noHandleSignals: true };
   let runner: Runner | undefined;
+  let supervision: Promise<void> | undefined;
+  let isStopped = false;
+
+  /** graphile-worker stops itself after some database failures, so it is started again until `stop` is called. */
+  async function superviseRunner(): Promise<void> {
+    while (!isStopped) {
+      try {
+        runner = await run({ ...options, parsedCronItems, concurrency: JOB_CONCURRENCY });
+        await (isStopped ? runner.stop() : runner.promise);
+      } catch (error) {
+        context.logger.error({ err: error }, 'job runner failed');
+      }
+      runner = undefined;
+      await setTimeout(isStopped ? 0 : RESTART_DELAY_MS);
+    }
+  }
 
   return {
-    async start() {
-      runner = await run({ ...options, parsedCronItems, concurrency: JOB_CONCURRENCY });
+    start() {
+      supervision = superviseRunner();
     },
     async stop() {
+      isStopped = true;
       await runner?.stop();
+      await supervision;
     },
     async runDueWork() {
       for (const [, runTask] of [...minuteTasks, ...hourlyTasks]) {
