@@ -48,18 +48,18 @@ export function createSocketPushGateway(apiUrl: string): PushGateway {
     messages.emit(message);
   });
 
-  function unregister() {
+  function closeSocket() {
     clearTimeout(retryTimer);
     socket.disconnect();
   }
 
   return {
     register(token) {
-      unregister();
+      closeSocket();
       socket.auth = { token };
       socket.connect();
     },
-    unregister,
+    unregister: closeSocket,
     onMessage: messages.subscribe,
     onStatusChange: statuses.subscribe,
   };

@@ -7,13 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { StaffBookingCard } from '@/components/booking/StaffBookingCard';
 import { PermissionNotice } from '@/components/notification/PermissionNotice';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { DateSelector } from '@/components/ui/DateSelector';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useBookingsOnDate, usePendingBookings } from '@/hooks/bookings/useBookings';
 import { useConsoleMerchant } from '@/hooks/console/useManagedMerchants';
 import { getServerTime } from '@/http/serverClock';
-import { DateSelector } from './DateSelector';
 
 /** Opens on the day list when the link has a valid `date`, and otherwise on the pending bookings. */
 export function BookingInboxScreen({ date: dateParameter }: { date?: string }) {

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
+import { DateSelector } from '@/components/ui/DateSelector';
 import { FieldFrame } from '@/components/ui/form/FieldFrame';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { useBookingSlots } from '@/hooks/bookings/useBookings';
 import { getServerTime } from '@/http/serverClock';
-import { DateSelector } from './DateSelector';
 
 interface SlotPickerProps {
   options: BookingOptions;

@@ -4,7 +4,7 @@ import BedDouble from 'lucide-react-native/icons/bed-double';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DateSelector } from '@/components/screens/bookings/DateSelector';
+import { DateSelector } from '@/components/ui/DateSelector';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Row';

@@ -3,8 +3,8 @@ import { addMinutes, MINUTES_PER_DAY, type Upload, type UploadInput } from '@tan
 import { ApiError } from '../../infrastructure/apiError';
 import type { ServerContext } from '../../infrastructure/context';
 import { runInTransaction } from '../../infrastructure/database';
-import { lockUser } from '../accounts/userQueries';
-import { insertUpload, type MediaRow, selectMedia, selectUploadUsage } from './queries';
+
+import { insertUpload, type MediaRow, selectMedia, lockEntity, selectUploadUsage } from './queries';
 import { finishUpload } from './uploadProcessing';
 import { buildMediaUrl } from './urls';
 
@@ -42,7 +42,8 @@ function requireOwnMedia(media: MediaRow | undefined, userId: string, mediaId: s
 export async function createUpload(context: ServerContext, userId: string, input: UploadInput): Promise<Upload> {
   const now = context.clock.now();
   const media = await runInTransaction(context.pool, async (client) => {
-    await lockUser(client, userId);
+    // The lock makes concurrent uploads share the quota.
+    await lockEntity(client, userId);
     const usage = await selectUploadUsage(client, userId, addMinutes(now, -MINUTES_PER_DAY));
     if (usage.fileCount >= DAILY_QUOTA.fileCount || usage.totalSize + input.size > DAILY_QUOTA.totalSize) {
       throw new ApiError(

@@ -1,11 +1,11 @@
 import { addDays, getWeekdayIndex, WEEKDAY_NAMES } from '@tandian/contracts';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { DateTimeInput, type DateTimeInputProps } from '@/components/ui/DateTimeInput';
-import { FieldFrame } from '@/components/ui/form/FieldFrame';
-import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useLocale } from '@/hooks/app/useLocale';
+import { DateTimeInput, type DateTimeInputProps } from './DateTimeInput';
+import { FieldFrame } from './form/FieldFrame';
+import { Text } from './Text';
 
 type DateSelectorProps = Pick<DateTimeInputProps, 'value' | 'onChange' | 'minimumDate' | 'maximumDate'> & {
   today: string;
