@@ -5,8 +5,15 @@ export const MAX_AMOUNT = 100_000_000;
 export const MAX_PAGE_SIZE = 50;
 const MAX_INT4 = 2_147_483_647;
 
+/** The year is taken in UTC, as it is stored and returned. */
 function hasSupportedYear(value: string): boolean {
-  return value >= '1970' && value < '3000';
+  const year = new Date(value).getUTCFullYear();
+  return year >= 1970 && year < 3000;
+}
+
+/** PostgreSQL raises an underflow error when it projects a value such as 5e-324. */
+function flushToZero(degrees: number): number {
+  return Math.abs(degrees) < 1e-9 ? 0 : degrees;
 }
 
 export const idSchema = z.uuid().toLowerCase();
@@ -20,8 +27,8 @@ export const timeSchema = z.iso.time({ precision: -1 });
 /** An integer count of minor units. */
 export const amountSchema = z.int().min(0).max(MAX_AMOUNT);
 export const positiveAmountSchema = z.int().min(1).max(MAX_AMOUNT);
-export const latitudeSchema = z.coerce.number<number>().min(-85).max(85);
-export const longitudeSchema = z.coerce.number<number>().min(-180).max(180);
+export const latitudeSchema = z.coerce.number<number>().min(-85).max(85).overwrite(flushToZero);
+export const longitudeSchema = z.coerce.number<number>().min(-180).max(180).overwrite(flushToZero);
 export const queryBooleanSchema = z.union([z.boolean(), z.stringbool()]);
 export const emptySchema = z.object({});
 
@@ -39,7 +46,8 @@ export function createTextSchema(min: number, max: number) {
           params: { rule: length < min ? 'tooShort' : 'tooLong', min, max },
         });
       }
-    });
+    })
+    .meta({ minLength: min, maxLength: max });
 }
 
 /** A code as people type it: case, width, spaces and hyphens are ignored. */

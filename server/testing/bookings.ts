@@ -4,6 +4,8 @@ import { createClaimedMerchant } from './merchants';
 
 /** 19:00 in Shanghai on the day of START_TIME. */
 export const BOOKING_SLOT_START = '2027-03-01T11:00:00.000Z';
+export const BOOKING_SETTINGS = { slotMinutes: 30, capacity: 5, horizonDays: 30, isAutoConfirmed: false };
+export const RESOURCE_INPUT = { name: 'Kevin', title: '', department: '', hours: null, capacity: 1, isListed: true };
 
 /** Open from 10:00 to 22:00. Without `settings`, the defaults apply. */
 export async function createBookableMerchant({ settings = undefined, ...overrides } = {}) {
@@ -19,13 +21,15 @@ export async function createBookableMerchant({ settings = undefined, ...override
 }
 
 export function saveBookingSettings(merchant, overrides) {
-  const settings = { slotMinutes: 30, capacity: 5, horizonDays: 30, isAutoConfirmed: false, ...overrides };
-  return readBody(merchant.owner.put(`/merchants/${merchant.id}/booking-settings`, settings));
+  return readBody(
+    merchant.owner.put(`/merchants/${merchant.id}/booking-settings`, { ...BOOKING_SETTINGS, ...overrides }),
+  );
 }
 
 export function createBookingResource(merchant, overrides = {}) {
-  const resource = { name: 'Kevin', title: '', department: '', hours: null, capacity: 1, isListed: true, ...overrides };
-  return readBody(merchant.owner.post(`/merchants/${merchant.id}/booking-resources`, resource));
+  return readBody(
+    merchant.owner.post(`/merchants/${merchant.id}/booking-resources`, { ...RESOURCE_INPUT, ...overrides }),
+  );
 }
 
 export function postBooking(user, merchant, overrides = {}) {

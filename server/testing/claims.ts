@@ -14,14 +14,18 @@ export const NEW_MERCHANT = {
   lng: 121.45,
 };
 
-/** Claims `merchant`, or without one a missing merchant. */
-export async function postClaim(user, merchant?, overrides = {}) {
-  const evidence = {
+export async function buildClaimEvidence(user) {
+  return {
     licenceMediaId: (await uploadPhoto(user)).id,
     registrationNumber: '91310000MA1FL0000X',
     contactName: 'Luo',
     contactPhone: '13800138000',
   };
+}
+
+/** Claims `merchant`, or without one a missing merchant. */
+export async function postClaim(user, merchant?, overrides = {}) {
+  const evidence = await buildClaimEvidence(user);
   return merchant
     ? user.post(`/merchants/${merchant.id}/claims`, { ...evidence, ...overrides })
     : user.post('/claims', { ...NEW_MERCHANT, ...evidence, ...overrides });

@@ -4,6 +4,7 @@ import { CITY_IDS } from './merchants';
 import { postDecision, REVIEW_INPUT } from './reviews';
 import { getTestContext } from './testServer';
 
+export const PRODUCT_INPUT = { brand: 'Dewmoss', name: 'Barrier Cream', category: 'skincare' };
 export const VEHICLE_INPUT = { plate: 'A12345', engineSuffix: '123456' };
 export const VENUE_INPUT = {
   tableCapacity: 30,
@@ -24,7 +25,7 @@ export async function fetchRecommendations(viewer, query = {}) {
   return (await readBody(viewer.get('/recommendations', { cityId: CITY_IDS.shanghai, ...query }))).items;
 }
 
-function buildGuideInput({ entries, ...overrides }) {
+export function buildGuideInput({ entries, ...overrides }) {
   return {
     section: 'wedding',
     cityId: CITY_IDS.shanghai,
@@ -45,13 +46,17 @@ export function createGuide(overrides) {
   return readBody(postGuide(overrides));
 }
 
-export async function putRanking(entries, kind = 'stylist') {
-  return (await createAdmin()).put(`/admin/rankings/${CITY_IDS.shanghai}/${kind}`, {
+export function buildRankingInput(entries) {
+  return {
     title: 'Best of Shanghai',
     criteria: 'Three unannounced visits.',
     rankedOn: '2027-02-01',
     entries: entries.map((entry) => ({ personLabel: 'Kevin', score: 90, stars: 5, ...entry })),
-  });
+  };
+}
+
+export async function putRanking(entries, kind = 'stylist') {
+  return (await createAdmin()).put(`/admin/rankings/${CITY_IDS.shanghai}/${kind}`, buildRankingInput(entries));
 }
 
 export async function fetchRanking(kind = 'stylist') {
@@ -60,9 +65,7 @@ export async function fetchRanking(kind = 'stylist') {
 
 export async function createProduct(overrides = {}) {
   const user = await createUser();
-  return readBody(
-    user.post('/products', { brand: 'Dewmoss', name: 'Barrier Cream', category: 'skincare', ...overrides }),
-  );
+  return readBody(user.post('/products', { ...PRODUCT_INPUT, ...overrides }));
 }
 
 export function postProductReview(user, product, overrides = {}) {

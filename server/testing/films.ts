@@ -3,14 +3,19 @@ import { guest, readBody } from './http';
 import { createClaimedMerchant } from './merchants';
 import { createOrder, fetchVouchers, payOrder } from './orders';
 
-/** A cinema with one two-hour `film` and one `hall`. */
-export async function createCinema({ title = 'Night Ferry', layout = ['SS.SS', 'SS.SS'] } = {}) {
-  const merchant = await createClaimedMerchant({ services: ['film'], nameEn: 'Galaxy', categoryIds: ['film'] });
+export const FILM_INPUT = { title: 'Night Ferry', genre: '', synopsis: '', durationMinutes: 120, mediaId: null };
+export const HALL_INPUT = { name: 'Hall 1', layout: ['SS.SS', 'SS.SS'] };
+
+/** Returns `merchant` with a new two-hour `film` and a new `hall`. */
+export async function addFilmAndHall(merchant, { title = FILM_INPUT.title, layout = HALL_INPUT.layout } = {}) {
   const { id, owner } = merchant;
-  const film = await readBody(
-    owner.post(`/merchants/${id}/films`, { title, genre: '', synopsis: '', durationMinutes: 120, mediaId: null }),
-  );
-  return { ...merchant, film, hall: await readBody(owner.post(`/merchants/${id}/halls`, { name: 'Hall 1', layout })) };
+  const film = await readBody(owner.post(`/merchants/${id}/films`, { ...FILM_INPUT, title }));
+  return { ...merchant, film, hall: await readBody(owner.post(`/merchants/${id}/halls`, { ...HALL_INPUT, layout })) };
+}
+
+export async function createCinema(options = {}) {
+  const merchant = await createClaimedMerchant({ services: ['film'], nameEn: 'Galaxy', categoryIds: ['film'] });
+  return addFilmAndHall(merchant, options);
 }
 
 /** The default start is 19:30 on the test clock's first day. */

@@ -3,22 +3,26 @@ import { readBody } from './http';
 import { createClaimedMerchant } from './merchants';
 import { createOrder, fetchVouchers, payOrder } from './orders';
 
-/** A hotel with one `roomType`, which has one nightly room and one hourly room. */
+/** One nightly room and one hourly room. */
+export const ROOM_TYPE_INPUT = {
+  name: 'King room',
+  description: '',
+  mediaId: null,
+  price: 30000,
+  roomCount: 1,
+  isListed: true,
+  hourlyRate: { price: 9000, roomCount: 1, durationHours: 3, windowStart: '10:00', windowEnd: '18:00' },
+};
+
+/** Returns `merchant` with a new `roomType`. */
+export async function addRoomType(merchant, overrides = {}) {
+  const input = { ...ROOM_TYPE_INPUT, ...overrides };
+  return { ...merchant, roomType: await readBody(merchant.owner.post(`/merchants/${merchant.id}/room-types`, input)) };
+}
+
 export async function createHotel(roomOverrides = {}) {
   const merchant = await createClaimedMerchant({ services: ['hotel'], nameEn: 'Cloud Rest', categoryIds: ['hotel'] });
-  const roomType = await readBody(
-    merchant.owner.post(`/merchants/${merchant.id}/room-types`, {
-      name: 'King room',
-      description: '',
-      mediaId: null,
-      price: 30000,
-      roomCount: 1,
-      isListed: true,
-      hourlyRate: { price: 9000, roomCount: 1, durationHours: 3, windowStart: '10:00', windowEnd: '18:00' },
-      ...roomOverrides,
-    }),
-  );
-  return { ...merchant, roomType };
+  return addRoomType(merchant, roomOverrides);
 }
 
 /** `stay` is hourly when it has an `arrivalTime`. */

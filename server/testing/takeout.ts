@@ -3,6 +3,14 @@ import { readBody } from './http';
 import { createClaimedMerchant } from './merchants';
 import { createOrder, payOrder } from './orders';
 
+export const DELIVERY_SETTINGS = { minSubtotal: 0, deliveryFee: 500, radiusMeters: 3000, leadMinutes: 30 };
+export const ADDRESS_INPUT = {
+  text: '88 Changde Road, flat 502',
+  contactName: 'Lin',
+  contactPhone: '13800138000',
+  pin: { lat: 31.2262, lng: 121.4465 },
+};
+
 export function buildMenuItem(overrides = {}) {
   return {
     section: 'Mains',
@@ -15,32 +23,19 @@ export function buildMenuItem(overrides = {}) {
   };
 }
 
-/** A restaurant with one menu item, `item`. */
-export async function createTakeoutMerchant({ settings = {}, item = {}, ...overrides } = {}) {
-  const merchant = await createClaimedMerchant({ services: ['takeout'], ...overrides });
+/** Saves the delivery settings, and returns `merchant` with a new menu item, `item`. */
+export async function addMenu(merchant, { settings = {}, item = {} } = {}) {
   const path = `/merchants/${merchant.id}`;
-  await readBody(
-    merchant.owner.put(`${path}/delivery-settings`, {
-      minSubtotal: 0,
-      deliveryFee: 500,
-      radiusMeters: 3000,
-      leadMinutes: 30,
-      ...settings,
-    }),
-  );
+  await readBody(merchant.owner.put(`${path}/delivery-settings`, { ...DELIVERY_SETTINGS, ...settings }));
   return { ...merchant, item: await readBody(merchant.owner.post(`${path}/menu-items`, buildMenuItem(item))) };
 }
 
+export async function createTakeoutMerchant({ settings = {}, item = {}, ...overrides } = {}) {
+  return addMenu(await createClaimedMerchant({ services: ['takeout'], ...overrides }), { settings, item });
+}
+
 export function createAddress(user, overrides = {}) {
-  return readBody(
-    user.post('/me/addresses', {
-      text: '88 Changde Road, flat 502',
-      contactName: 'Lin',
-      contactPhone: '13800138000',
-      pin: { lat: 31.2262, lng: 121.4465 },
-      ...overrides,
-    }),
-  );
+  return readBody(user.post('/me/addresses', { ...ADDRESS_INPUT, ...overrides }));
 }
 
 export async function buildTakeoutSelection(user, merchant, overrides = {}) {

@@ -19,6 +19,11 @@ export async function startTestServer() {
   server = await startTemporaryServer();
 }
 
+/** Binds the factories to a server that the caller has started. */
+export function setTestServer(devServer: DevServer) {
+  server = devServer;
+}
+
 export function stopTestServer() {
   return server.stop();
 }

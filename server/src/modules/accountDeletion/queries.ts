@@ -5,8 +5,14 @@ import { type Database, executeStatement, queryRows } from '../../infrastructure
 import { ERASED_TABLES } from './userTables';
 
 const DELETED_NICKNAME = '已注销 Deleted';
-/** Keys and hashes that mean nothing to the user. */
-const INTERNAL_COLUMNS = ['auth_subject', 'idempotency_key', 'request_hash', 'delivered_session_ids'];
+/** Keys and hashes that mean nothing to the user, and the id of the staff member who redeemed a voucher. */
+const INTERNAL_COLUMNS = [
+  'auth_subject',
+  'idempotency_key',
+  'request_hash',
+  'delivered_session_ids',
+  'redeemed_by_user_id',
+];
 
 export async function selectUserRecords(database: Database, table: string, userId: string): Promise<unknown[]> {
   const rows = await queryRows<{ record: unknown }>(

@@ -1,8 +1,10 @@
-import { type ManagedUser, MAX_PAGE_SIZE, MAX_QUEUE_COUNT, type QueueCounts } from '@tandian/contracts';
+import { type ManagedUser, MAX_QUEUE_COUNT, type QueueCounts } from '@tandian/contracts';
 import sql, { type Sql } from 'sql-template-tag';
 import { type Database, queryOptionalRow, queryRow, queryRows } from '../../infrastructure/database';
 
 type UserRow = Omit<ManagedUser, 'phoneMasked'> & { phone: string };
+
+const MAX_MATCH_COUNT = 20;
 
 /** A deleted account has no phone number. */
 const USER_SELECTION = sql`
@@ -37,10 +39,7 @@ export function selectMatchingUsers(
   phone: string | null,
   nicknamePrefix: string,
 ): Promise<UserRow[]> {
-  return queryRows(
-    database,
-    sql`
-    ${USER_SELECTION} AND (phone = ${phone} OR starts_with(lower(nickname) COLLATE "C", lower(${nicknamePrefix})))
-    LIMIT ${MAX_PAGE_SIZE}`,
-  );
+  const nicknameKey = sql`lower(nickname) COLLATE "C"`;
+  const condition = phone ? sql`phone = ${phone}` : sql`starts_with(${nicknameKey}, lower(${nicknamePrefix}))`;
+  return queryRows(database, sql`${USER_SELECTION} AND ${condition} ORDER BY ${nicknameKey} LIMIT ${MAX_MATCH_COUNT}`);
 }

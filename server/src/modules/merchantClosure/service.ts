@@ -9,7 +9,7 @@ import { getActiveMerchant, getMerchant } from '../merchants/service';
 import { createNotification } from '../notifications/service';
 import type { OrderContext } from '../orders/orderTypeHandler';
 import { refundOrderUnits } from '../orders/refundService';
-import { cancelUnpaidOrder, runWithLockedOrder } from '../orders/service';
+import { cancelUnpaidOrder, runForEachOrder, runWithLockedOrder } from '../orders/service';
 import { selectOrderUnits } from '../orders/unitQueries';
 import { cancelLiveTickets } from '../queues/service';
 import { markMerchantClosed, selectUnsettledOrders } from './queries';
@@ -31,10 +31,8 @@ async function notifyCustomer(
 
 /** Cancels the unpaid orders of closed merchants, and refunds whatever they have not fulfilled. */
 export async function settleClosedMerchants(context: OrderContext): Promise<void> {
-  for (const { orderId } of await selectUnsettledOrders(
-    context.pool,
-    addMinutes(context.clock.now(), -SETTLEMENT_MINUTES),
-  )) {
+  const orders = await selectUnsettledOrders(context.pool, addMinutes(context.clock.now(), -SETTLEMENT_MINUTES));
+  await runForEachOrder(context, orders, async (orderId) => {
     await cancelUnpaidOrder(context, orderId);
     await runWithLockedOrder(context, orderId, async (transaction, order) => {
       const { client, now } = transaction;
@@ -50,7 +48,7 @@ export async function settleClosedMerchants(context: OrderContext): Promise<void
         await notifyCustomer(client, order.merchantId, order.userId, `/orders/${orderId}`, now);
       }
     });
-  }
+  });
 }
 
 export async function closeMerchant(context: OrderContext, adminId: string, merchantId: string): Promise<void> {

@@ -53,8 +53,8 @@ export function selectOrdersByReference(
   );
 }
 
-export function selectOverdueOrders(database: Database, now: Date): Promise<{ id: string }[]> {
-  return queryRows(database, sql`SELECT id FROM orders WHERE status = 'created' AND expires_at <= ${now}`);
+export function selectOverdueOrders(database: Database, now: Date): Promise<{ orderId: string }[]> {
+  return queryRows(database, sql`SELECT id AS order_id FROM orders WHERE status = 'created' AND expires_at <= ${now}`);
 }
 
 export function markOrderPaid(

@@ -105,8 +105,22 @@ export async function cancelOwnOrder(context: OrderContext, userId: string, orde
   return order;
 }
 
-export async function expireUnpaidOrders(context: OrderContext): Promise<void> {
-  for (const { id } of await selectOverdueOrders(context.pool, context.clock.now())) {
-    await cancelUnpaidOrder(context, id);
+/** For periodic tasks. A failure is logged and does not block the other orders, and the task's next run retries it. */
+export async function runForEachOrder(
+  context: OrderContext,
+  orders: { orderId: string }[],
+  operation: (orderId: string) => Promise<void>,
+): Promise<void> {
+  for (const { orderId } of orders) {
+    try {
+      await operation(orderId);
+    } catch (error) {
+      context.logger.error({ err: error, orderId }, 'periodic order update failed');
+    }
   }
+}
+
+export async function expireUnpaidOrders(context: OrderContext): Promise<void> {
+  const orders = await selectOverdueOrders(context.pool, context.clock.now());
+  await runForEachOrder(context, orders, (orderId) => cancelUnpaidOrder(context, orderId));
 }

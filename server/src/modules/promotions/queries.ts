@@ -1,17 +1,19 @@
 import type { Promotions } from '@tandian/contracts';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { type Database, executeStatement, queryRow } from '../../infrastructure/database';
 
-export function selectPromotions(database: Database, merchantId: string): Promise<Promotions> {
-  return queryRow(
-    database,
-    sql`
+/** One row of `Promotions`. `merchantId` is a value or a column. */
+export function buildPromotionsSelection(merchantId: Sql | string): Sql {
+  return sql`
     SELECT
       max(value) FILTER (WHERE kind = 'scan_discount_pct') AS scan_discount_basis_points,
       count(*) FILTER (WHERE kind = 'second_half_price') > 0 AS is_second_half_price,
       max(value) FILTER (WHERE kind = 'free_delivery') AS free_delivery_min_subtotal
-    FROM promotions WHERE merchant_id = ${merchantId}`,
-  );
+    FROM promotions WHERE merchant_id = ${merchantId}`;
+}
+
+export function selectPromotions(database: Database, merchantId: string): Promise<Promotions> {
+  return queryRow(database, buildPromotionsSelection(merchantId));
 }
 
 export async function replacePromotions(

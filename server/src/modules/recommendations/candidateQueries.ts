@@ -111,19 +111,16 @@ export function selectCategoryCandidates(
   );
 }
 
-/** `topDish` is the dish that most reviewers recommend, and otherwise the merchant's own first pick. */
-export async function selectCandidateMerchants(
+export function selectCandidateMerchants(
   database: Database,
   merchantIds: string[],
   origin: Coordinates | null,
   now: Date,
 ): Promise<MerchantSummary[]> {
-  const rows = await queryRows<MerchantSummary & { reviewedDish: string | null }>(
+  return queryRows(
     database,
     sql`
-    SELECT ${buildSummaryColumns(now, origin)},
-      (SELECT ranked_dishes -> 0 ->> 'name' FROM review_statistics WHERE merchant_id = merchants.id) AS reviewed_dish
+    SELECT ${buildSummaryColumns(now, origin)}
     FROM merchants JOIN cities ON cities.id = city_id WHERE merchants.id = ANY (${merchantIds}) ORDER BY merchants.id`,
   );
-  return rows.map(({ reviewedDish, ...merchant }) => ({ ...merchant, topDish: reviewedDish ?? merchant.topDish }));
 }

@@ -29,13 +29,16 @@ const CREATE_HISTORIES = sql`
     array_agg(power(user_count, ${NEIGHBOR_EXPONENT}::float)::real) AS merchant_weights
   FROM interactions GROUP BY user_id`;
 
-/** Aggregating for one merchant at a time keeps the set of all pairs out of memory and off the disk. */
+/**
+ * Aggregating for one merchant at a time keeps the set of all pairs out of memory and off the disk. Popular merchants
+ * come last, because the aggregate's hash table never shrinks and is cleared again for each merchant.
+ */
 const INSERT_SIMILARITIES = sql`
   INSERT INTO merchant_similarities (merchant_id, neighbor_ids, similarities)
   SELECT merchant_id, neighbor_ids, similarities
   FROM (
     SELECT merchant_id, array_agg(user_id) AS user_ids, power(count(*), ${SOURCE_EXPONENT}::float) AS source_weight
-    FROM interactions GROUP BY merchant_id) sources,
+    FROM interactions GROUP BY merchant_id ORDER BY count(*)) sources,
   LATERAL (
     SELECT array_agg(neighbor_id) AS neighbor_ids, array_agg(total_weight * source_weight) AS similarities
     FROM (

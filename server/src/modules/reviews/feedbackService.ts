@@ -39,7 +39,7 @@ export function saveReply(context: ServerContext, merchantId: string, reply: New
     }
     await upsertReply(client, reply, now);
     if (!existingReply) {
-      const params = { merchantName: review.merchant.name };
+      const params = { merchantName: review.merchant.name, merchantNameEn: review.merchant.nameEn };
       await createNotification(
         client,
         { userId: review.userId, kind: 'review_replied', params, link: '/reviews' },

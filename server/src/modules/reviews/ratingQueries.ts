@@ -2,11 +2,15 @@ import type { Review } from '@tandian/contracts';
 import type { PoolClient } from 'pg';
 import sql from 'sql-template-tag';
 import { executeStatement } from '../../infrastructure/database';
+import { enqueueJob } from '../../infrastructure/jobs';
 import { lockMerchant } from '../merchants/queries';
+import { getMerchant } from '../merchants/service';
 import { recomputeProductRating } from './productQueries';
 import { recomputeReviewStatistics } from './statisticsQueries';
 
 const MIN_SPEND_SAMPLE_COUNT = 3;
+/** A recomputation reads every published review, so above this count a job runs it after the commit. */
+const MAX_INLINE_REVIEW_COUNT = 200;
 
 export async function recomputeMerchantRating(client: PoolClient, merchantId: string): Promise<void> {
   // Locking first gives the aggregate a snapshot that includes every earlier recomputation's reviews.
@@ -28,13 +32,22 @@ export async function recomputeMerchantRating(client: PoolClient, merchantId: st
   await recomputeReviewStatistics(client, merchantId);
 }
 
+async function refreshMerchantRating(client: PoolClient, merchantId: string): Promise<void> {
+  const { reviewCount } = await getMerchant(client, merchantId);
+  if (reviewCount > MAX_INLINE_REVIEW_COUNT) {
+    await enqueueJob(client, 'recomputeMerchantRating', { merchantId });
+  } else {
+    await recomputeMerchantRating(client, merchantId);
+  }
+}
+
 /** Recomputes the rating of the merchant or product that a review is about. */
 export async function recomputeSubjectRating(
   client: PoolClient,
   { merchantId, productId }: Pick<Review, 'merchantId' | 'productId'>,
 ): Promise<void> {
   if (merchantId) {
-    await recomputeMerchantRating(client, merchantId);
+    await refreshMerchantRating(client, merchantId);
   }
   if (productId) {
     await recomputeProductRating(client, productId);

@@ -3,7 +3,8 @@ import { createUser } from '../../../testing/accounts';
 import { countSuccesses, readBody, readErrorCode, runConcurrently } from '../../../testing/http';
 import { createClaimedMerchant, createMerchant, fetchMerchant } from '../../../testing/merchants';
 import { createPublishedReview, createReview, postDecision, postReview, REVIEW_INPUT } from '../../../testing/reviews';
-import { advanceClock, queryDatabase } from '../../../testing/testServer';
+import { createMerchantWithRating } from '../../../testing/search';
+import { advanceClock, queryDatabase, runDueWork } from '../../../testing/testServer';
 
 describe('posting', () => {
   it('counts length in code points', async () => {
@@ -70,6 +71,16 @@ describe('cooldown', () => {
 });
 
 describe('rating', () => {
+  it('is recomputed by a job for a merchant with more than 200 reviews', async () => {
+    const merchant = await createMerchantWithRating({ rating: 2, reviewCount: 201 });
+    await createPublishedReview(merchant, { stars: 5 });
+    expect(await fetchMerchant(merchant.id)).toMatchObject({ rating: 2 });
+
+    await runDueWork();
+
+    expect(await fetchMerchant(merchant.id)).toMatchObject({ rating: 5 });
+  });
+
   it('rounds 87 stars over 20 concurrently published reviews to 4.4', async () => {
     const merchant = await createMerchant();
 

@@ -1,12 +1,17 @@
-import { reviewEndpoints } from '@tandian/contracts';
+import { idSchema, reviewEndpoints } from '@tandian/contracts';
+import { z } from 'zod';
 import type { ServerContext } from '../../infrastructure/context';
+import { runInTransaction } from '../../infrastructure/database';
 import { registerEndpoint } from '../../infrastructure/http/registerEndpoint';
 import type { ServerModule } from '../../infrastructure/serverModule';
 import { saveReply, setHelpfulVote } from './feedbackService';
 import { selectOwnReviews, selectPublishedReviews } from './listQueries';
 import { listReviewPhotos } from './overviewService';
+import { recomputeMerchantRating } from './ratingQueries';
 import { createReview, deleteReview, getOwnReview, updateReview } from './service';
 import { toReviewPage } from './toReview';
+
+const ratingJobSchema = z.object({ merchantId: idSchema });
 
 export function createReviewsModule(context: ServerContext): ServerModule {
   const { pool } = context;
@@ -39,6 +44,10 @@ export function createReviewsModule(context: ServerContext): ServerModule {
       registerEndpoint(api, reviewEndpoints.saveReviewReply, ({ actor, params, body }) =>
         saveReply(context, params.merchantId, { reviewId: params.reviewId, userId: actor.id, text: body.text }),
       );
+    },
+    jobs: {
+      recomputeMerchantRating: (payload) =>
+        runInTransaction(pool, (client) => recomputeMerchantRating(client, ratingJobSchema.parse(payload).merchantId)),
     },
   };
 }

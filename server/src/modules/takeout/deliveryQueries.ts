@@ -28,8 +28,11 @@ export function selectMerchantTakeoutOrders(
   );
 }
 
-export function selectUnansweredOrders(database: Database, now: Date): Promise<{ id: string }[]> {
-  return queryRows(database, sql`SELECT id FROM takeout_orders WHERE status = 'pending' AND accept_deadline <= ${now}`);
+export function selectUnansweredOrders(database: Database, now: Date): Promise<{ orderId: string }[]> {
+  return queryRows(
+    database,
+    sql`SELECT id AS order_id FROM takeout_orders WHERE status = 'pending' AND accept_deadline <= ${now}`,
+  );
 }
 
 export async function insertTakeoutOrder(

@@ -16,7 +16,7 @@ import { getMerchant } from '../merchants/service';
 import { createNotification } from '../notifications/service';
 import type { OrderContext, OrderRow, OrderTransaction } from '../orders/orderTypeHandler';
 import { refundOrderUnits } from '../orders/refundService';
-import { completeOrder, runWithLockedOrder } from '../orders/service';
+import { completeOrder, runForEachOrder, runWithLockedOrder } from '../orders/service';
 import {
   insertTakeoutOrder,
   selectMerchantTakeoutOrders,
@@ -122,12 +122,13 @@ export async function cancelTakeoutOrder(context: OrderContext, userId: string, 
 }
 
 export async function rejectUnansweredOrders(context: OrderContext): Promise<void> {
-  for (const { id } of await selectUnansweredOrders(context.pool, context.clock.now())) {
-    await runWithLockedOrder(context, id, async (transaction, order) => {
-      const { status } = await getTakeoutOrder(transaction.client, id);
+  const orders = await selectUnansweredOrders(context.pool, context.clock.now());
+  await runForEachOrder(context, orders, (orderId) =>
+    runWithLockedOrder(context, orderId, async (transaction, order) => {
+      const { status } = await getTakeoutOrder(transaction.client, orderId);
       if (status === 'pending') {
         await applyStatus(context, transaction, order, 'rejected');
       }
-    });
-  }
+    }),
+  );
 }

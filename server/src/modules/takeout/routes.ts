@@ -11,8 +11,8 @@ import {
   rejectUnansweredOrders,
   setTakeoutStatus,
 } from './deliveryService';
-import { upsertDeliverySettings } from './menuQueries';
-import { deleteMenuItem, getMenu, listTakeoutMerchants, saveMenuItem, setMenuItemSoldOut } from './menuService';
+import { selectTakeoutMerchants, upsertDeliverySettings } from './menuQueries';
+import { deleteMenuItem, getMenu, saveMenuItem, setMenuItemSoldOut } from './menuService';
 
 export function createTakeoutModule(context: OrderContext): ServerModule {
   const { pool } = context;
@@ -29,7 +29,9 @@ export function createTakeoutModule(context: OrderContext): ServerModule {
         deleteAddress(pool, actor.id, params.addressId),
       );
 
-      registerEndpoint(api, menuEndpoints.listTakeoutMerchants, ({ query }) => listTakeoutMerchants(context, query));
+      registerEndpoint(api, menuEndpoints.listTakeoutMerchants, ({ query }) =>
+        selectTakeoutMerchants(pool, query, context.clock.now()),
+      );
       registerEndpoint(api, menuEndpoints.getMenu, ({ params }) => getMenu(pool, params.merchantId));
       registerEndpoint(api, menuEndpoints.createMenuItem, ({ actor, params, body }) =>
         saveMenuItem(context, actor.id, params, body),

@@ -2,7 +2,7 @@ import { hasPassed, type Voucher } from '@tandian/contracts';
 import { ApiError } from '../../infrastructure/apiError';
 import type { OrderContext } from '../orders/orderTypeHandler';
 import { refundOrderUnits } from '../orders/refundService';
-import { completeOrder, runWithLockedOrder } from '../orders/service';
+import { completeOrder, runForEachOrder, runWithLockedOrder } from '../orders/service';
 import { markVouchersExpired, selectOrdersWithOverdueVouchers } from './queries';
 import { getOwnVoucher } from './service';
 
@@ -19,8 +19,9 @@ export async function refundVoucher(context: OrderContext, userId: string, vouch
 
 /** An expired deal voucher is refunded. An expired seat or room was kept for the buyer, so the merchant earns it. */
 export async function expireVouchers(context: OrderContext): Promise<void> {
-  for (const { orderId } of await selectOrdersWithOverdueVouchers(context.pool, context.clock.now())) {
-    await runWithLockedOrder(context, orderId, async (transaction, order) => {
+  const orders = await selectOrdersWithOverdueVouchers(context.pool, context.clock.now());
+  await runForEachOrder(context, orders, (orderId) =>
+    runWithLockedOrder(context, orderId, async (transaction, order) => {
       const vouchers = await markVouchersExpired(transaction.client, orderId, transaction.now);
       const unitIndexes = vouchers.map((voucher) => voucher.unitIndex);
       if (vouchers.some((voucher) => voucher.dealId)) {
@@ -28,6 +29,6 @@ export async function expireVouchers(context: OrderContext): Promise<void> {
       } else {
         await completeOrder(transaction, order, unitIndexes);
       }
-    });
-  }
+    }),
+  );
 }

@@ -1,4 +1,4 @@
-import type { WatchMerchant, WatchVoucher } from '@tandian/contracts';
+import type { MerchantSummary, WatchMerchant, WatchVoucher } from '@tandian/contracts';
 import sql from 'sql-template-tag';
 import { type Database, queryRows } from '../../infrastructure/database';
 import { buildMerchantReference } from '../merchants/queries';
@@ -8,18 +8,18 @@ const MAX_DISH_COUNT = 5;
 const MAX_DEAL_COUNT = 3;
 
 /** In the order of `matches`. */
-export function selectWatchMerchants(
+export async function selectWatchMerchants(
   database: Database,
-  matches: Pick<WatchMerchant, 'id' | 'distanceMeters'>[],
+  matches: Pick<MerchantSummary, 'id' | 'distanceMeters' | 'topDish'>[],
   now: Date,
 ): Promise<WatchMerchant[]> {
   const merchantIds = matches.map((match) => match.id);
   const distances = matches.map((match) => match.distanceMeters);
-  return queryRows(
+  const merchants = await queryRows<WatchMerchant>(
     database,
     sql`
     SELECT merchants.id, merchants.name, name_en, address, currency, avg_spend, rating, distance_meters,
-      array(SELECT dish ->> 'name' FROM jsonb_array_elements(dishes) dish LIMIT ${MAX_DISH_COUNT}) AS dish_names,
+      array(SELECT dish ->> 'name' FROM jsonb_array_elements(dishes) dish) AS dish_names,
       array(
         SELECT json_build_object('id', deals.id, 'title', title, 'price', price) FROM deals
         WHERE merchant_id = merchants.id AND stock > 0 AND is_deal_on_sale(deals, services, ${now})
@@ -28,6 +28,11 @@ export function selectWatchMerchants(
       JOIN merchants USING (id) JOIN cities ON cities.id = city_id
     ORDER BY ordinal`,
   );
+  return merchants.map((merchant, index) => {
+    const topDish = matches[index]?.topDish;
+    const dishNames = topDish ? [...new Set([topDish, ...merchant.dishNames])] : [];
+    return { ...merchant, dishNames: dishNames.slice(0, MAX_DISH_COUNT) };
+  });
 }
 
 /** Soonest expiry first. */

@@ -5,6 +5,7 @@ import { countSuccesses, readBody, readErrorCode, runConcurrently } from '../../
 import { CITY_IDS, createClaimedMerchant, createMerchant, fetchCity } from '../../../testing/merchants';
 import { fetchNotificationsOfKind } from '../../../testing/notifications';
 import { postRedemption } from '../../../testing/orders';
+import { createPublishedReview } from '../../../testing/reviews';
 import { setClock } from '../../../testing/testServer';
 import { createPairedWatch, createWatchUser } from '../../../testing/watch';
 
@@ -45,6 +46,15 @@ describe('nearby food', () => {
     await createMerchant();
 
     expect(await fetchSnapshot(await createUser())).toMatchObject({ city: null, merchants: [] });
+  });
+
+  it("lists the reviewers' top dish before the merchant's own picks", async () => {
+    const merchant = await createMerchant({ dishes: [{ name: 'Dan dan noodles', mediaId: null }] });
+    await createPublishedReview(merchant, { dishes: ['Mapo tofu'] });
+
+    expect(await fetchSnapshot(await createUser(), POSITION)).toMatchObject({
+      merchants: [{ dishNames: ['Mapo tofu', 'Dan dan noodles'] }],
+    });
   });
 
   it('omits deals that are sold out or unlisted', async () => {
