@@ -69,16 +69,25 @@ export function toLexeme(cityId: number, field: keyof typeof FIELD_SEPARATORS, t
   return `'${getLexemePrefix(cityId)}${FIELD_SEPARATORS[field]}${escapedToken}'`;
 }
 
+function tokenizeDetail(text: string | null): { terms: string[]; tokens: string[] } {
+  const terms = splitSearchTerms(text ?? '');
+  return { terms, tokens: [...listTextTokens(terms), listSyllables(terms).join('')] };
+}
+
+/** Tokenized once, because an import repeats them in every row. */
+const DETAILS_BY_CATEGORY_ID = new Map(
+  Object.entries(CATEGORY_NAMES).map(([id, names]) => [id, [id, ...Object.values(names)].map(tokenizeDetail)]),
+);
+
 export function buildSearchColumns(profile: MerchantProfile): { searchTokens: string; searchText: string } {
   const { cityId, categoryIds } = profile;
   const names = [profile.name, profile.nameEn].map((text) => splitSearchTerms(text ?? ''));
   const details = [
-    ...categoryIds.flatMap((categoryId) => [categoryId, ...Object.values(CATEGORY_NAMES[categoryId])]),
-    ...profile.tags,
-    ...profile.dishes.map((dish) => dish.name),
-    profile.address,
-    profile.district,
-  ].map((text) => splitSearchTerms(text ?? ''));
+    ...categoryIds.flatMap((categoryId) => DETAILS_BY_CATEGORY_ID.get(categoryId) ?? []),
+    ...[...profile.tags, ...profile.dishes.map((dish) => dish.name), profile.address, profile.district].map(
+      tokenizeDetail,
+    ),
+  ];
 
   const nameTokens = new Set(
     names.flatMap((terms) => {
@@ -88,14 +97,15 @@ export function buildSearchColumns(profile: MerchantProfile): { searchTokens: st
     }),
   );
   const detailTokens = new Set(
-    details
-      .flatMap((terms) => [...listTextTokens(terms), listSyllables(terms).join('')])
-      .filter((token) => token !== '' && !nameTokens.has(token)),
+    details.flatMap(({ tokens }) => tokens).filter((token) => token !== '' && !nameTokens.has(token)),
   );
   const lexemes = [
     ...Array.from(nameTokens, (token) => toLexeme(cityId, 'name', token)),
     ...Array.from(detailTokens, (token) => toLexeme(cityId, 'detail', token)),
     ...categoryIds.map((categoryId) => toLexeme(cityId, 'category', categoryId)),
   ];
-  return { searchTokens: lexemes.join(' '), searchText: [...names, ...details].flat().join(' ') };
+  return {
+    searchTokens: lexemes.join(' '),
+    searchText: [...names, ...details.map(({ terms }) => terms)].flat().join(' '),
+  };
 }

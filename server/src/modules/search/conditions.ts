@@ -32,8 +32,15 @@ export function buildProjectedDistance(origin: Coordinates): Sql {
   return sql`(location <-> project_location(${origin.lat}, ${origin.lng}))`;
 }
 
-export function toProjectedMeters(meters: number, origin: Coordinates): number {
+function toProjectedMeters(meters: number, origin: Coordinates): number {
   return meters / Math.cos(toRadians(origin.lat));
+}
+
+export function buildIndexedRadiusCondition({ origin, radiusMeters }: SearchCriteria): Sql {
+  return radiusMeters === undefined
+    ? sql`true`
+    : sql`
+      location <@ circle(project_location(${origin.lat}, ${origin.lng}), ${toProjectedMeters(radiusMeters, origin)})`;
 }
 
 /** No index serves this form of the radius, so it leaves the choice of index to the other conditions. */
@@ -60,6 +67,17 @@ function buildKeywordCondition({ cityId, terms }: SearchCriteria, scope: MatchSc
   return join([sql`search_tokens @@ ${tokenQueries[scope]}::tsquery`, ...substringChecks], ' AND ');
 }
 
+export function hasTokenFilter({ query, categoryId }: SearchCriteria): boolean {
+  return Boolean(query || categoryId);
+}
+
+/** The keyword and the category. */
+export function buildTokenCondition(criteria: SearchCriteria, scope: MatchScope = 'any'): Sql {
+  const { cityId, query, categoryId } = criteria;
+  return sql`${query ? buildKeywordCondition(criteria, scope) : sql`true`}
+    AND ${categoryId ? sql`search_tokens @@ ${toLexeme(cityId, 'category', categoryId)}::tsquery` : sql`true`}`;
+}
+
 /** Whether `date` is not a closed date and has an interval that passes the jsonpath `predicate`. */
 function buildIntervalCondition(date: string, time: string, predicate: string): Sql {
   const path = `$.weekly[${getWeekdayIndex(date)}][*] ? (${predicate})`;
@@ -74,7 +92,7 @@ function buildOpenNowCondition({ now, timeZone }: SearchCriteria): Sql {
   // open_minutes ignores closed dates, so the intervals decide for a merchant that has any.
   return sql`
     open_minutes @> ${getWeekdayIndex(today) * MINUTES_PER_DAY + toMinuteOfDay(time)}::integer
-    ${isOvernight ? sql`AND is_open_overnight(open_minutes)` : empty}
+    ${isOvernight ? sql`AND is_open_overnight` : empty}
     AND CASE WHEN hours -> 'closedDates' = '[]' THEN true ELSE
       ${buildIntervalCondition(today, time, '@.open <= $time && (@.close > $time || @.close <= @.open)')}
       OR ${buildIntervalCondition(addDays(today, -1), time, '@.close <= @.open && @.close > $time')}
@@ -89,16 +107,10 @@ function buildBoundsCondition({ south, west, north, east }: Bounds, hasTokenCond
     : sql`lat BETWEEN ${south} AND ${north} AND lng BETWEEN ${west} AND ${east}`;
 }
 
-/** Every filter in use except the radius, whose best form depends on the query. */
-export function buildMatchCondition(criteria: SearchCriteria, scope: MatchScope = 'any'): Sql {
-  const { cityId, query, categoryId, minRating, minSpend, maxSpend, openNow, hasDeals, bounds, now } = criteria;
+/** Every filter in use except the tokens and the radius, whose best form depends on the query. */
+export function buildFilterCondition(criteria: SearchCriteria): Sql {
+  const { cityId, minRating, minSpend, maxSpend, openNow, hasDeals, bounds, now } = criteria;
   const conditions = [sql`status = 'active' AND city_id = ${cityId}`];
-  if (query) {
-    conditions.push(buildKeywordCondition(criteria, scope));
-  }
-  if (categoryId) {
-    conditions.push(sql`search_tokens @@ ${toLexeme(cityId, 'category', categoryId)}::tsquery`);
-  }
   if (minRating) {
     conditions.push(sql`rating >= ${minRating}`);
   }
@@ -118,7 +130,7 @@ export function buildMatchCondition(criteria: SearchCriteria, scope: MatchScope 
       WHERE merchant_id = merchants.id AND stock > 0 AND is_deal_on_sale(deals, '{deals}', ${now}) OFFSET 0)`);
   }
   if (bounds) {
-    conditions.push(buildBoundsCondition(bounds, Boolean(query || categoryId)));
+    conditions.push(buildBoundsCondition(bounds, hasTokenFilter(criteria)));
   }
   return join(conditions, ' AND ');
 }

@@ -1,20 +1,20 @@
 import type { MapCluster, MerchantSummary } from '@tandian/contracts';
-import sql, { join, type Sql } from 'sql-template-tag';
-import { type Database, queryOptionalRow, queryRows } from '../../infrastructure/database';
+import sql, { join } from 'sql-template-tag';
+import { type Database, prepareQuery, queryRows } from '../../infrastructure/database';
 import { buildSummaryColumns } from '../merchants/queries';
 import type { CellSize } from './clusterGrid';
 import {
-  buildMatchCondition,
+  buildFilterCondition,
+  buildIndexedRadiusCondition,
   buildProjectedDistance,
   buildRadiusFilter,
+  buildTokenCondition,
   type SearchCriteria,
-  toProjectedMeters,
 } from './conditions';
+import { chooseScanStrategy } from './scanStrategy';
 import type { SortTier } from './sortTiers';
 
-/** Up to this many merchants in a radius, reading them all is cheaper than scanning the city in sort order. */
-const MAX_RADIUS_SCAN_ROWS = 4000;
-/** With a smaller limit, the planner scans in sort order even for a keyword that nothing matches. */
+/** With a smaller limit, the planner scans in sort order even for filters that few merchants pass. */
 const MIN_FETCHED_ROWS = 21;
 
 export interface SortPosition {
@@ -22,27 +22,13 @@ export interface SortPosition {
   id: string;
 }
 
-/** PostgreSQL assumes one selectivity for every circle, so the merchants inside it are counted from the index first. */
-async function chooseRadiusCondition(database: Database, criteria: SearchCriteria, radiusMeters: number): Promise<Sql> {
-  const { cityId, origin } = criteria;
-  const indexedCondition = sql`
-    location <@ circle(project_location(${origin.lat}, ${origin.lng}), ${toProjectedMeters(radiusMeters, origin)})`;
-  const excessRow = await queryOptionalRow(
-    database,
-    sql`
-    SELECT FROM merchants WHERE status = 'active' AND city_id = ${cityId} AND ${indexedCondition}
-    OFFSET ${MAX_RADIUS_SCAN_ROWS} LIMIT 1`,
-  );
-  return excessRow ? buildRadiusFilter(criteria) : indexedCondition;
-}
-
-export async function selectTierMerchants(
+export async function selectTierPositions(
   database: Database,
   criteria: SearchCriteria,
   tier: SortTier,
   { after, rowCount }: { after?: SortPosition; rowCount: number },
-): Promise<(MerchantSummary & SortPosition)[]> {
-  const { origin, radiusMeters, now } = criteria;
+): Promise<SortPosition[]> {
+  const { origin } = criteria;
   const { key, keyType, direction, comparison } = {
     distance: { key: buildProjectedDistance(origin), keyType: sql`float8`, direction: sql`ASC`, comparison: sql`>` },
     rating: { key: sql`rating_score`, keyType: sql`float8`, direction: sql`DESC`, comparison: sql`<` },
@@ -50,7 +36,7 @@ export async function selectTierMerchants(
   }[tier.order];
   const isNearestFirst = tier.order === 'distance';
 
-  const conditions = [buildMatchCondition(criteria, tier.scope)];
+  const conditions = [buildFilterCondition(criteria)];
   if (tier.condition) {
     conditions.push(tier.condition);
   }
@@ -58,21 +44,47 @@ export async function selectTierMerchants(
     conditions.push(sql`(${key}, id) ${comparison} (${after.sortKey}::float8::${keyType}, ${after.id})`);
   }
   // Nearest first, the radius only ends the list, so the outer query applies it.
-  if (radiusMeters !== undefined && !isNearestFirst) {
-    conditions.push(await chooseRadiusCondition(database, criteria, radiusMeters));
+  if (!isNearestFirst) {
+    conditions.push(buildRadiusFilter(criteria));
   }
+  const tokenCondition = buildTokenCondition(criteria, tier.scope);
+  const strategy = await chooseScanStrategy(database, criteria, tokenCondition, join(conditions, ' AND '));
+  // PostgreSQL has no plan hints. coalesce() excludes the token indexes, and + 0 excludes a scan in sort order.
+  const { scanCondition, sortKey } = {
+    radius: { scanCondition: sql`${tokenCondition} AND ${buildIndexedRadiusCondition(criteria)}`, sortKey: key },
+    tokens: { scanCondition: tokenCondition, sortKey: sql`${key} + 0` },
+    sortOrder: { scanCondition: sql`coalesce(${tokenCondition}, false)`, sortKey: key },
+  }[strategy];
   // The GiST index orders by distance alone, so ties are fetched whole and sorted by id outside.
   return queryRows(
     database,
     sql`
-    SELECT ${buildSummaryColumns(now, origin)}, sort_key
-    FROM (
-      SELECT id, ${key} AS sort_key FROM merchants WHERE ${join(conditions, ' AND ')}
+    SELECT id, sort_key FROM (
+      SELECT id, location, ${sortKey} AS sort_key FROM merchants WHERE ${join([...conditions, scanCondition], ' AND ')}
       ORDER BY ${isNearestFirst ? sql`sort_key` : sql`sort_key ${direction}, id ${direction}`}
       FETCH FIRST (${Math.max(rowCount, MIN_FETCHED_ROWS)}) ROWS WITH TIES
-    ) matches JOIN merchants USING (id) JOIN cities ON cities.id = city_id
+    ) matches
     WHERE ${buildRadiusFilter(criteria)}
-    ORDER BY sort_key ${direction}, merchants.id ${direction} LIMIT ${rowCount}`,
+    ORDER BY sort_key ${direction}, id ${direction} LIMIT ${rowCount}`,
+  );
+}
+
+/** In the order of `merchantIds`. A separate statement, so that each connection plans it only once. */
+export function selectMerchantSummaries(
+  database: Database,
+  { now, origin }: SearchCriteria,
+  merchantIds: string[],
+): Promise<MerchantSummary[]> {
+  return queryRows(
+    database,
+    prepareQuery(
+      'select_merchant_summaries',
+      sql`
+      SELECT ${buildSummaryColumns(now, origin)}
+      FROM unnest(${merchantIds}::uuid[]) WITH ORDINALITY AS requested (id, item_number)
+        JOIN merchants USING (id) JOIN cities ON cities.id = city_id
+      ORDER BY item_number`,
+    ),
   );
 }
 
@@ -82,7 +94,8 @@ export function selectCellClusters(
   criteria: SearchCriteria,
   cellSize: CellSize,
 ): Promise<MapCluster[]> {
-  const condition = sql`${buildMatchCondition(criteria)} AND ${buildRadiusFilter(criteria)}`;
+  const condition = sql`
+    ${buildFilterCondition(criteria)} AND ${buildTokenCondition(criteria)} AND ${buildRadiusFilter(criteria)}`;
   return queryRows(
     database,
     sql`
@@ -95,7 +108,7 @@ export function selectCellClusters(
     FROM (
       SELECT count(*), min(lat) AS south, min(lng) AS west, max(lat) AS north, max(lng) AS east
       FROM merchants WHERE ${condition}
-      GROUP BY floor(lat / ${cellSize.latDegrees}), floor(lng / ${cellSize.lngDegrees})
+      GROUP BY floor(lat / ${cellSize.latDegrees})::integer, floor(lng / ${cellSize.lngDegrees})::integer
     ) cells
     ORDER BY count DESC, south, west`,
   );

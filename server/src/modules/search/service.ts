@@ -18,7 +18,7 @@ import { getCity } from '../cities/service';
 import { splitSearchTerms } from '../merchants/searchTokens';
 import { getCellSize, mergeAdjacentClusters } from './clusterGrid';
 import type { SearchCriteria } from './conditions';
-import { selectCellClusters, selectTierMerchants, type SortPosition } from './queries';
+import { selectCellClusters, selectMerchantSummaries, selectTierPositions, type SortPosition } from './queries';
 import { listSortTiers } from './sortTiers';
 
 /** Above every distance, score and amount, and within int4. */
@@ -70,17 +70,19 @@ export async function searchMerchants(
   const cursor = decodeSearchCursor(search.cursor, sort);
   const criteria = buildCriteria(search, await getCachedCity(context, search.cityId), context.clock.now(), bounds);
 
-  const rows: (MerchantSummary & SortPosition & { tierIndex: number })[] = [];
+  const rows: (SortPosition & { tierIndex: number })[] = [];
   for (const [tierIndex, tier] of listSortTiers(sort, criteria).entries()) {
     if (tierIndex >= (cursor?.tierIndex ?? 0) && rows.length <= limit) {
-      const tierRows = await selectTierMerchants(context.pool, criteria, tier, {
+      const tierRows = await selectTierPositions(context.pool, criteria, tier, {
         after: tierIndex === cursor?.tierIndex ? cursor : undefined,
         rowCount: limit + 1 - rows.length,
       });
       rows.push(...tierRows.map((row) => ({ ...row, tierIndex })));
     }
   }
-  return buildPage(rows, limit, (row) => [sort, row.tierIndex, row.sortKey, row.id]);
+  const { items, nextCursor } = buildPage(rows, limit, (row) => [sort, row.tierIndex, row.sortKey, row.id]);
+  const merchantIds = items.map((row) => row.id);
+  return { items: await selectMerchantSummaries(context.pool, criteria, merchantIds), nextCursor };
 }
 
 export async function listMapClusters(

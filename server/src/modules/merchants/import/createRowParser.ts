@@ -2,9 +2,10 @@ import { CITY_RADIUS_METERS, type Coordinates, getDistanceMeters, type OpeningHo
 import gcoord from 'gcoord';
 import type { CityRow } from '../../cities/queries';
 import type { MerchantProfile } from '../merchantProfile';
+import { toChainName } from './chainNames';
 import type { ImportIssue } from './importIssues';
 import { parseOsmHours } from './parseOsmHours';
-import type { CsvRow } from './readCsvRows';
+import { type CsvRow, getCellText } from './readCsvRows';
 import { IMPORT_COLUMNS, type ImportRecord, recordSchema, REQUIRED_COLUMNS } from './recordSchema';
 
 export const COORDINATE_SYSTEMS = ['wgs84', 'gcj02'] as const;
@@ -69,7 +70,12 @@ function toProfile(record: ImportRecord, position: Coordinates, hours: OpeningHo
 }
 
 /** The parser remembers the external ids that it has seen, so it serves one file. */
-export function createRowParser(columns: string[], cities: CityRow[], coordinateSystem: CoordinateSystem) {
+export function createRowParser(
+  columns: string[],
+  cities: CityRow[],
+  coordinateSystem: CoordinateSystem,
+  chainEnglishNames: Map<string, string>,
+) {
   const rowNumbersByExternalId = new Map<string, number>();
   // Parsing hours is slow, and a file repeats few distinct values.
   const hoursCache = new Map<string, OpeningHours | null>([['', null]]);
@@ -83,8 +89,7 @@ export function createRowParser(columns: string[], cities: CityRow[], coordinate
 
   return function parseRow(row: CsvRow): ParsedRow {
     const { rowNumber } = row;
-    const getCell = (column: string) =>
-      (row.cells[columns.indexOf(column)] ?? '').normalize().replace(/\s+/g, ' ').trim();
+    const getCell = (column: string) => getCellText(row, columns, column);
     const toIssue = (column: string | undefined, message: string): ImportIssue => ({ rowNumber, column, message });
 
     const structureError = findStructureError(row, columns);
@@ -116,10 +121,15 @@ export function createRowParser(columns: string[], cities: CityRow[], coordinate
     }
 
     const hours = parseHours(record.opening_hours);
-    const hoursWarning = `"${record.opening_hours}" is not a weekly schedule; stored as unknown`;
-    return {
-      profile: toProfile(record, toWgs84(record, city, coordinateSystem), hours),
-      issues: record.opening_hours && !hours ? [toIssue('opening_hours', hoursWarning)] : [],
-    };
+    const warnings: ImportIssue[] = [];
+    if (record.opening_hours && !hours) {
+      warnings.push(toIssue('opening_hours', `"${record.opening_hours}" is not a weekly schedule; stored as unknown`));
+    }
+    const chainEnglishName = chainEnglishNames.get(toChainName(record.name));
+    if (!record.name_en && chainEnglishName) {
+      record.name_en = chainEnglishName;
+      warnings.push(toIssue('name_en', `empty; stored as "${chainEnglishName}", as in most rows with this name`));
+    }
+    return { profile: toProfile(record, toWgs84(record, city, coordinateSystem), hours), issues: warnings };
   };
 }

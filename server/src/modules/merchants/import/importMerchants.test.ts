@@ -32,6 +32,35 @@ function importFile(content, options?) {
   );
 }
 
+describe('English names of a chain', () => {
+  function buildChainCsv(englishNames) {
+    const rows = englishNames.map((nameEn, index) => `c${index},椒舍(${index}号店),${nameEn},1796236,food,31.2,121.4`);
+    return ['external_id,name,name_en,city_id,categories,latitude,longitude', ...rows].join('\n');
+  }
+
+  it('finds a branch by the English name that most other branches have', async () => {
+    await importFile(buildChainCsv(['', 'Pepper', 'Pepper', 'Pepper']));
+
+    expect(await searchMerchantNames({ query: 'pepper' })).toContain('椒舍(0号店)');
+  });
+
+  it('reports the row whose English name it fills in', async () => {
+    const { warnings } = await importFile(buildChainCsv(['', 'Pepper', 'Pepper', 'Pepper']));
+
+    expect(warnings).toMatchObject([{ rowNumber: 2, column: 'name_en' }]);
+  });
+
+  it.each([
+    ['has its own English name', ['Chili', 'Pepper', 'Pepper', 'Pepper']],
+    ['has only two agreeing rows', ['', 'Pepper', 'Pepper']],
+    ['has no majority name', ['', 'Pepper', 'Pepper', 'Pepper', 'Chili', 'Chili']],
+  ])('leaves a branch unchanged that %s', async (_description, englishNames) => {
+    await importFile(buildChainCsv(englishNames));
+
+    expect(await searchMerchantNames({ query: 'pepper' })).not.toContain('椒舍(0号店)');
+  });
+});
+
 describe('changes', () => {
   it('updates a merchant by its external id', async () => {
     await importFile(buildCsv({}));

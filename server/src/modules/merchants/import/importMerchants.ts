@@ -3,6 +3,7 @@ import { type Database, runInTransaction } from '../../../infrastructure/databas
 import { selectCities } from '../../cities/queries';
 import type { MerchantProfile } from '../merchantProfile';
 import { selectProtectedExternalIds, upsertImportedMerchants } from '../profileQueries';
+import { readChainEnglishNames } from './chainNames';
 import { type CoordinateSystem, createRowParser } from './createRowParser';
 import { createImportError, type ImportIssue } from './importIssues';
 import { type CsvHeader, readCsvHeader, readCsvRows } from './readCsvRows';
@@ -55,7 +56,8 @@ export async function importMerchants(
   const { dryRun = false, encoding = 'utf-8', coordinates = 'wgs84', onProgress } = options;
   const file = { path: filePath, encoding };
   const header = await readCsvHeader(file, REQUIRED_COLUMNS);
-  const parseRow = createRowParser(header.columns, await selectCities(pool), coordinates);
+  const chainEnglishNames = await readChainEnglishNames(file, header);
+  const parseRow = createRowParser(header.columns, await selectCities(pool), coordinates, chainEnglishNames);
   const report: ImportReport = {
     rowCount: 0,
     createdCount: 0,

@@ -24,6 +24,11 @@ export interface CsvRow {
   syntaxError?: string;
 }
 
+/** Trimmed and NFC-normalized. A column that is not in `columns` is empty. */
+export function getCellText({ cells }: CsvRow, columns: string[], column: string): string {
+  return (cells[columns.indexOf(column)] ?? '').normalize().replace(/\s+/g, ' ').trim();
+}
+
 async function* readTextChunks({ path, encoding }: CsvFile, onProgress?: (fraction: number) => void) {
   const decoder = new TextDecoder(encoding, { fatal: true });
 
