@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { ApiError } from '../apiError';
 
 const MAX_NESTING_DEPTH = 8;
+/** Validation time grows with the count of invalid values. The largest valid body has about 400. */
+const MAX_VALUE_COUNT = 2000;
 const MAX_REPORTED_ISSUES = 10;
 const LONE_SURROGATE_PATTERN = /\p{Surrogate}/u;
 
@@ -11,19 +13,26 @@ export function getParamsSchema(endpoint: Endpoint): z.ZodObject {
   return endpoint.params ?? z.object(Object.fromEntries(names.map((name) => [name, idSchema])));
 }
 
-/** PostgreSQL stores neither NUL nor a lone surrogate, so no schema has to check for them. */
-function assertStorable(value: unknown, path: string, depth: number): void {
-  if (typeof value === 'string' && (value.includes('\0') || LONE_SURROGATE_PATTERN.test(value))) {
-    throw new ApiError('invalid_input', `${path} contains a NUL character or a lone surrogate`);
-  }
-  if (typeof value !== 'object' || value === null) {
-    return;
-  }
-  if (depth > MAX_NESTING_DEPTH) {
-    throw new ApiError('invalid_input', `${path} is nested deeper than ${MAX_NESTING_DEPTH} levels`);
-  }
-  for (const [key, child] of Object.entries(value)) {
-    assertStorable(child, `${path}.${key}`, depth + 1);
+/** Also refuses NUL and lone surrogates, which PostgreSQL cannot store, so that no schema has to check for them. */
+function assertWithinLimits(input: unknown, partName: string): void {
+  const nodes = [{ value: input, path: partName, depth: 1 }];
+  // The loop also visits the nodes that it appends.
+  for (const { value, path, depth } of nodes) {
+    if (typeof value === 'string' && (value.includes('\0') || LONE_SURROGATE_PATTERN.test(value))) {
+      throw new ApiError('invalid_input', `${path} contains a NUL character or a lone surrogate`);
+    }
+    if (typeof value !== 'object' || value === null) {
+      continue;
+    }
+    if (depth > MAX_NESTING_DEPTH) {
+      throw new ApiError('invalid_input', `${path} is nested deeper than ${MAX_NESTING_DEPTH} levels`);
+    }
+    if (nodes.length + Object.values(value).length > MAX_VALUE_COUNT) {
+      throw new ApiError('payload_too_large', `${partName} has more than ${MAX_VALUE_COUNT} values`);
+    }
+    for (const [key, child] of Object.entries(value)) {
+      nodes.push({ value: child, path: `${path}.${key}`, depth: depth + 1 });
+    }
   }
 }
 
@@ -33,7 +42,7 @@ export function parseInput<Schema extends z.ZodType>(
   value: unknown,
   partName: string,
 ): z.output<Schema> {
-  assertStorable(value, partName, 1);
+  assertWithinLimits(value, partName);
   const result = schema.safeParse(value);
   if (!result.success) {
     const issues = result.error.issues

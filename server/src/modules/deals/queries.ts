@@ -54,9 +54,12 @@ export function selectTimeLimitedDeals(database: Database, text: string, now: Da
   return queryRows(
     database,
     sql`
-    ${buildSelection(now)} WHERE is_listed AND sale_ends_at > ${now}
-      AND strpos(lower(concat_ws(' ', title, merchants.name, name_en)), lower(${text})) > 0
-    ORDER BY sale_ends_at, deals.id LIMIT ${MAX_PAGE_SIZE}`,
+    ${buildSelection(now)} WHERE deals.id IN (
+      SELECT deals.id FROM deals JOIN merchants ON merchants.id = merchant_id
+      WHERE is_listed AND sale_ends_at > ${now} AND 'deals' = ANY (services)
+        AND strpos(lower(concat_ws(' ', title, name, name_en)), lower(${text})) > 0
+      ORDER BY sale_ends_at, deals.id LIMIT ${MAX_PAGE_SIZE})
+    ORDER BY sale_ends_at, deals.id`,
   );
 }
 

@@ -5,8 +5,9 @@ import type { ServerModule } from '../../infrastructure/serverModule';
 import { getMerchant } from '../merchants/service';
 import type { OrderContext } from '../orders/orderTypeHandler';
 import { cancelShowtime, refundShowtimeOrders } from './cancellationService';
-import { selectFilmCinemas, selectNowShowingFilms } from './listingQueries';
+import { selectFilmCinemas } from './listingQueries';
 import { getCinemaSchedule, getFilm, getSeatMap } from './listingService';
+import { createNowShowingReader } from './nowShowingCache';
 import { copyShowtimes, createShowtime } from './schedulingService';
 import { markFilmArchived, markHallArchived } from './setupQueries';
 import { getCinemaSetup, saveFilm, saveHall } from './setupService';
@@ -16,10 +17,11 @@ const refundJobSchema = z.object({ showtimeId: idSchema });
 
 export function createFilmsModule(context: OrderContext): ServerModule {
   const { pool, clock } = context;
+  const readNowShowingFilms = createNowShowingReader(context);
   return {
     registerRoutes(api) {
       registerEndpoint(api, filmEndpoints.listNowShowingFilms, async ({ query }) => ({
-        items: await selectNowShowingFilms(pool, query.cityId, clock.now()),
+        items: await readNowShowingFilms(query.cityId),
       }));
       registerEndpoint(api, filmEndpoints.getFilmCinemas, async ({ params, query }) => ({
         film: await getFilm(pool, params.filmId),

@@ -7,6 +7,8 @@ import { buildEligibilityCondition, MAX_SIGNALS_PER_USER, SIGNAL_SELECTION } fro
 
 /** Every other kind of signal has a weight of 1. */
 const VIEW_WEIGHT = 0.5;
+/** Bounds the cost of a feed: the more sources there are, the fewer of each one's nearest neighbors are read. */
+const MAX_CONTRIBUTION_COUNT = 8000;
 
 interface FeedCriteria {
   /** Null for a guest. */
@@ -42,6 +44,7 @@ export function selectSources(
   database: Database,
   { userId, viewedIds, dismissedIds }: FeedCriteria,
 ): Promise<Source[]> {
+  // OFFSET 0 has the merchants checked in sort order, and only until the limit is reached.
   return queryRows(
     database,
     sql`
@@ -50,13 +53,16 @@ export function selectSources(
       UNION ALL
       SELECT unnest(${viewedIds}::uuid[]), 'viewed', NULL),
     latest_signals AS (
-      SELECT DISTINCT ON (merchant_id) * FROM own_signals ORDER BY merchant_id, created_at DESC NULLS LAST)
+      SELECT DISTINCT ON (merchant_id) * FROM own_signals ORDER BY merchant_id, created_at DESC NULLS LAST),
+    sorted_signals AS (
+      SELECT *, array_position(${viewedIds}::uuid[], merchant_id) AS view_number FROM latest_signals
+      WHERE merchant_id <> ALL (${dismissedIds}) ORDER BY view_number, created_at DESC, merchant_id)
     SELECT id, name, name_en, category_ids[1] AS category_id, kind,
       (SELECT count(*) > 0 FROM merchant_similarities WHERE merchant_id = merchants.id) AS has_neighbors
-    FROM latest_signals JOIN merchants ON merchants.id = merchant_id
-    WHERE id <> ALL (${dismissedIds}) AND ${buildEligibilityCondition(userId)}
-    ORDER BY array_position(${viewedIds}::uuid[], id), latest_signals.created_at DESC, id
-    LIMIT ${MAX_SIGNALS_PER_USER}`,
+    FROM sorted_signals, LATERAL (
+      SELECT id, name, name_en, category_ids FROM merchants
+      WHERE id = sorted_signals.merchant_id AND ${buildEligibilityCondition(userId)} OFFSET 0) merchants
+    ORDER BY view_number, created_at DESC, merchant_id LIMIT ${MAX_SIGNALS_PER_USER}`,
   );
 }
 
@@ -74,13 +80,15 @@ export function selectSimilarCandidates(
 ): Promise<Candidate[]> {
   const sourceIds = criteria.sources.map((source) => source.id);
   const weights = criteria.sources.map((source) => (source.kind === 'viewed' ? VIEW_WEIGHT : 1));
+  const neighborCount = Math.ceil(MAX_CONTRIBUTION_COUNT / Math.max(1, sourceIds.length));
   // Arrays compare by their first element, so max() finds the source of the largest contribution.
   // OFFSET 0 has the merchants checked in order of score, and only until the limit is reached.
   return queryRows(
     database,
     sql`
     WITH contributions AS (
-      SELECT source_index, weight, unnest(neighbor_ids) AS neighbor_id, unnest(similarities) AS similarity
+      SELECT source_index, weight, unnest(neighbor_ids[1:${neighborCount}]) AS neighbor_id,
+        unnest(similarities[1:${neighborCount}]) AS similarity
       FROM unnest(${sourceIds}::uuid[], ${weights}::real[]) WITH ORDINALITY sources (merchant_id, weight, source_index)
       JOIN merchant_similarities USING (merchant_id)),
     scores AS (

@@ -45,11 +45,6 @@ function decodeSearchCursor(text: string | undefined, sort: SearchSort) {
   return cursor;
 }
 
-/** To about a centimetre. PostgreSQL raises an underflow error when it projects a value such as 5e-324. */
-function roundDegrees(degrees: number): number {
-  return Number(degrees.toFixed(7));
-}
-
 function buildCriteria(filters: SearchFilters, city: CityRow, now: Date, bounds?: Bounds): SearchCriteria {
   if ((filters.lat === undefined) !== (filters.lng === undefined)) {
     throw new ApiError('invalid_input', 'lat and lng must be given together');
@@ -57,7 +52,7 @@ function buildCriteria(filters: SearchFilters, city: CityRow, now: Date, bounds?
   if (bounds && (bounds.south > bounds.north || bounds.west > bounds.east)) {
     throw new ApiError('invalid_input', 'south must not exceed north, and west must not exceed east');
   }
-  const origin = { lat: roundDegrees(filters.lat ?? city.lat), lng: roundDegrees(filters.lng ?? city.lng) };
+  const origin = { lat: filters.lat ?? city.lat, lng: filters.lng ?? city.lng };
   return { ...filters, terms: splitSearchTerms(filters.query ?? ''), origin, timeZone: city.timeZone, now, bounds };
 }
 

@@ -27,6 +27,12 @@ it.each([
   expect(await readErrorCode(user.patch('/me').type('json').send(body))).toBe('invalid_input');
 });
 
+it('rejects a body with more than 2,000 values before validating them', async () => {
+  const phone = Array(100).fill(Array(100).fill(0));
+
+  expect(await readErrorCode(guest.post('/auth/code/request', { phone }))).toBe('payload_too_large');
+});
+
 it('rejects a body over 256 KiB', async () => {
   expect(await readErrorCode(guest.post('/auth/code/request', { phone: '1'.repeat(300_000) }))).toBe(
     'payload_too_large',
