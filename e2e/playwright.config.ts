@@ -13,7 +13,7 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'journeys', testIgnore: 'screenshots.spec.ts' },
-    { name: 'screenshots', testMatch: 'screenshots.spec.ts', fullyParallel: true },
+    { name: 'screenshots', testMatch: 'screenshots.spec.ts', fullyParallel: true, timeout: 900_000 },
   ],
   webServer: {
     command: 'tsx servePreview.ts',

@@ -110,6 +110,14 @@ export async function seedBookings(seed: SeedContext): Promise<void> {
   const { server, consumer, customers } = seed;
   await enableBookings(seed);
   const merchantId = getSeededMerchant(seed, 'Pepper House').id;
+  await createResource(server, merchantId, {
+    name: '包间 Private room',
+    title: '8–12人 Seats 8 to 12',
+    department: '',
+    hours: null,
+    capacity: 1,
+    isListed: false,
+  });
   const tomorrow = addDays(toLocalDate(server.clock.now(), TIME_ZONE), 1);
 
   function requestTable(userId: string, time: string, partySize: number, note: string): Promise<Booking> {

@@ -13,10 +13,10 @@ const UNCLAIMED_MERCHANT: NewMerchant = {
   name: '阿婆葱油饼',
   nameEn: 'Granny’s Scallion Pancakes',
   categoryIds: ['food'],
-  address: '南阳路112号',
-  district: '静安区',
-  lat: 31.2286,
-  lng: 121.4472,
+  address: '瑞金二路112号',
+  district: '黄浦区',
+  lat: 31.2118,
+  lng: 121.4668,
 };
 
 export async function seedClaims(seed: SeedContext): Promise<void> {

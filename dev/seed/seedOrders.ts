@@ -11,15 +11,20 @@ import { redeemVoucher } from '@tandian/server/modules/vouchers/service';
 import { getCyclicItem, getSeededMerchant, runMinutesAgo, type SeedContext } from './seedContext';
 import { SHOWCASE_MERCHANT_NAME } from './testAccounts';
 
-/** Creates an order of any type and pays it through the fake gateway. */
-export async function createPaidOrder(
-  { server }: SeedContext,
+export async function createUnpaidOrder(
+  { server }: Pick<SeedContext, 'server'>,
   buyer: Actor,
   selection: OrderSelection,
 ): Promise<Order> {
   const { total, redPacketId } = await quoteOrder(server, buyer, selection);
   const request = { ...selection, redPacketId, expectedTotal: total };
-  const order = await createOrderSubmitter(server)({ buyer, request, idempotencyKey: randomUUID() });
+  return createOrderSubmitter(server)({ buyer, request, idempotencyKey: randomUUID() });
+}
+
+/** Creates an order of any type and pays it through the fake gateway. */
+export async function createPaidOrder(seed: SeedContext, buyer: Actor, selection: OrderSelection): Promise<Order> {
+  const { server } = seed;
+  const order = await createUnpaidOrder(seed, buyer, selection);
   await startPayment(server, buyer.id, order.id, 'wechat');
   for (const attempt of await selectOrderAttempts(server.pool, order.id)) {
     server.gateways.payments.wechat.payTrade(attempt);

@@ -37,7 +37,8 @@ async function postVideo(
   customerIndex: number,
 ): Promise<Video> {
   const merchant = getSeededMerchant(seed, nameEn);
-  const author = kind === 'class_record' ? merchant.owner : getCyclicItem(seed.customers, customerIndex);
+  const author =
+    kind === 'class_record' ? merchant.owner : getCyclicItem([seed.consumer, ...seed.customers], customerIndex);
   const mediaId = await uploadDemoVideo(seed, author.id);
   const posterMediaId = await uploadDemoPhoto(seed, author.id, picture);
   return createVideo(seed.server, author.id, merchant.id, { mediaId, posterMediaId, caption, kind });

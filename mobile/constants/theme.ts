@@ -14,7 +14,7 @@ const light = {
   // The tokens below are the same in both themes.
   white: '#FFFFFF',
   ink: '#000000',
-  scrim: '#00000080',
+  scrim: '#00000099',
   festive: '#A82410',
   'festive-bright': '#C9471B',
   gold: '#F2B13C',

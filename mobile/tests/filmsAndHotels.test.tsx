@@ -37,7 +37,7 @@ describe('films', () => {
 
     await pressButton('Pay ¥50.00');
 
-    expect(await screen.findByText('2027-03-01 19:30 · Hall 1 · B2')).toBeOnTheScreen();
+    expect(await screen.findByText('1 Mar 19:30 · Hall 1 · B2')).toBeOnTheScreen();
   });
 
   it('names a seat that was taken meanwhile and keeps the other selected', async () => {
@@ -85,7 +85,7 @@ describe('hotels', () => {
 
     await pressButton('Pay ¥600.00');
 
-    expect(await screen.findByText('2027-03-01 → 2027-03-03')).toBeOnTheScreen();
+    expect(await screen.findByText('1 Mar → 3 Mar')).toBeOnTheScreen();
   });
 
   it('goes from an arrival time to a paid hourly stay', async () => {
@@ -97,7 +97,7 @@ describe('hotels', () => {
 
     await pressButton('Pay ¥90.00');
 
-    expect(await screen.findByText('2027-03-01 14:00–17:00')).toBeOnTheScreen();
+    expect(await screen.findByText('1 Mar 14:00–17:00')).toBeOnTheScreen();
   });
 
   it('marks the guest fields when they are empty', async () => {

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -7,7 +8,11 @@ export function ForbiddenScreen() {
   const { t } = useTranslation();
   return (
     <Screen title="">
-      <EmptyState icon={Lock} title={t('errors.forbidden')} />
+      <EmptyState
+        icon={Lock}
+        title={t('errors.forbidden')}
+        action={{ label: t('common.goHome'), onPress: () => router.dismissTo('/') }}
+      />
     </Screen>
   );
 }

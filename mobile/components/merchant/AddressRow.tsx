@@ -19,11 +19,8 @@ export function AddressRow({ merchant, trailing }: { merchant: Merchant; trailin
   return (
     <Row
       icon={MapPin}
-      title={joinDetails(
-        address ?? t('merchant.addressUnknown'),
-        district,
-        isUserPosition && formatDistance(getDistanceMeters(origin, merchant)),
-      )}
+      title={address ?? t('merchant.addressUnknown')}
+      subtitle={joinDetails(district, isUserPosition && formatDistance(getDistanceMeters(origin, merchant)))}
       trailing={
         <View className="-mr-3 flex-row">
           {address !== null && (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Stars } from '@/components/ui/Stars';
+import { StarRating } from '@/components/ui/Stars';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useLocale } from '@/hooks/app/useLocale';
@@ -47,10 +47,7 @@ export function MerchantCard({
         <View className="flex-row flex-wrap items-center gap-x-1.5">
           {rating !== null && (
             <>
-              <Stars rating={rating} />
-              <Text variant="caption" weight="bold" tone="foreground">
-                {rating.toFixed(1)}
-              </Text>
+              <StarRating rating={rating} />
             </>
           )}
           <Text variant="caption">

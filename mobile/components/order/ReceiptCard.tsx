@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/app/useFormatters';
@@ -26,15 +27,20 @@ export function ReceiptCard({ receipt, children }: { receipt: Receipt; children?
             {isRefunded ? t('orders.status.refunded') : t('scan.paidTo', { merchantName: getMerchantName(merchant) })}
           </Text>
         </View>
-        <Text variant="item">{t('scan.receiptNumber', { number: getReceiptNumber(receipt.id) })}</Text>
       </View>
-      <Text variant="caption">
-        {joinDetails(
-          t('scan.billOf', { amount: formatExactPrice(receipt.subtotal, currency) }),
-          paidAt && formatDateTime(paidAt, merchant.timeZone),
-        )}
-      </Text>
-      {children}
+      <Divider />
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="item">{t('scan.receiptNumber', { number: getReceiptNumber(receipt.id) })}</Text>
+          <Text variant="caption">
+            {joinDetails(
+              t('scan.billOf', { amount: formatExactPrice(receipt.subtotal, currency) }),
+              paidAt && formatDateTime(paidAt, merchant.timeZone),
+            )}
+          </Text>
+        </View>
+        {children}
+      </View>
     </Card>
   );
 }

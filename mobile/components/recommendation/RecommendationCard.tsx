@@ -20,7 +20,11 @@ import { joinDetails } from '@/utils/joinDetails';
 
 const LISTED_SERVICES = ['booking', 'queue', 'takeout', 'film', 'hotel'] as const;
 
-function ServiceBadges({ merchant: { services, topDeal, currency } }: { merchant: Recommendation }) {
+/** The number of services that fit beside a deal on one line of a compact card. */
+const COMPACT_SERVICE_COUNT = 2;
+
+function ServiceBadges({ merchant, isCompact }: { merchant: Recommendation; isCompact: boolean }) {
+  const { services, topDeal, currency } = merchant;
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const listedServices = LISTED_SERVICES.filter((service) => services.includes(service));
@@ -29,7 +33,7 @@ function ServiceBadges({ merchant: { services, topDeal, currency } }: { merchant
       {topDeal && (
         <Badge tone="accent" label={t('merchant.dealFrom', { price: formatPrice(topDeal.price, currency) })} />
       )}
-      {listedServices.map((service) => (
+      {listedServices.slice(0, isCompact ? COMPACT_SERVICE_COUNT : undefined).map((service) => (
         <Badge key={service} label={t(`merchant.services.${service}`)} />
       ))}
       {!topDeal && listedServices.length === 0 && <Badge label={t('recommendations.walkIn')} />}
@@ -77,7 +81,7 @@ export function RecommendationCard({ merchant, isCompact = false }: { merchant: 
               topDish && t('recommendations.tryDish', { dish: topDish }),
             )}
           </Text>
-          <ServiceBadges merchant={merchant} />
+          <ServiceBadges merchant={merchant} isCompact={isCompact} />
         </View>
         <View className="flex-row items-center gap-1.5 border-t border-border px-3 py-2.5">
           <Icon icon={Sparkles} size={14} tone="foreground-muted" />

@@ -17,6 +17,8 @@ const DISABLED_VARIANT = { container: 'border-border bg-surface-muted', tone: 'f
 
 export interface ButtonProps {
   label: string;
+  /** What a screen reader says when `label` depends on the text around the button. */
+  accessibilityLabel?: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   size?: 'regular' | 'small';
@@ -30,6 +32,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = 'primary',
   size = 'regular',
@@ -48,7 +51,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       accessibilityHint={isBlockedOffline ? t('common.needsNetwork') : undefined}
       disabled={isUnavailable || isLoading}

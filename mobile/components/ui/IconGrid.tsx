@@ -23,7 +23,7 @@ export function IconGrid({ items, columnCount }: { items: IconGridItem[]; column
           <View className="h-[52px] w-[52px] items-center justify-center rounded-2xl bg-surface-muted">
             <Icon icon={icon} size={22} />
           </View>
-          <Text variant="micro" maxFontSizeMultiplier={1.2} className="text-center">
+          <Text variant="micro" maxFontSizeMultiplier={1.2} className="px-0.5 text-center">
             {label}
           </Text>
         </Pressable>

@@ -83,12 +83,12 @@ function ClosedDatesInput({ today, value, onChange }: InputProps<string[]> & { t
   return (
     <RowGroup>
       <Row
-        title={t('hoursInput.closedDates')}
+        title={t('hoursInput.newClosedDate')}
         trailing={
           <View className="flex-row items-center gap-1 py-2">
             <DateTimeInput
               mode="date"
-              label={t('hoursInput.closedDates')}
+              label={t('hoursInput.newClosedDate')}
               value={newDate}
               minimumDate={today}
               onChange={setNewDate}
@@ -107,6 +107,7 @@ function ClosedDatesInput({ today, value, onChange }: InputProps<string[]> & { t
         <Row
           key={date}
           title={formatDate(date)}
+          value={t('hoursInput.closed')}
           trailing={
             <IconButton
               icon={X}

@@ -15,6 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useVouchers } from '@/hooks/vouchers/useVouchers';
 import { VoucherStatusBadge } from './VoucherStatusBadge';
+import { VoucherSubtitle } from './VoucherSubtitle';
 
 function VoucherCard({ voucher }: { voucher: Voucher }) {
   const { getMerchantName } = useFormatters();
@@ -25,11 +26,7 @@ function VoucherCard({ voucher }: { voucher: Voucher }) {
         <Text variant="item" numberOfLines={2}>
           {voucher.title}
         </Text>
-        {voucher.subtitle ? (
-          <Text variant="caption" tone="foreground">
-            {voucher.subtitle}
-          </Text>
-        ) : null}
+        <VoucherSubtitle subtitle={voucher.subtitle} variant="caption" tone="foreground" />
         <Text variant="caption" numberOfLines={1}>
           {getMerchantName(voucher.merchant)}
         </Text>

@@ -37,6 +37,7 @@ export const admin = {
     currency: 'Currency code',
     timeZone: 'Time zone',
     added: 'The city is now in the city picker.',
+    timeZoneHint: 'If yours isn’t listed, enter its full name, such as America/Lima.',
   },
   users: {
     search: 'Phone number or nickname',
@@ -44,7 +45,7 @@ export const admin = {
     hint: 'Enter a whole phone number, or the start of a nickname.',
     noMatch: 'No user matches.',
     admin: 'Admin',
-    joined: 'Joined {{date}}',
+    joined: 'Joined: {{date}}',
     suspended: 'Suspended',
     suspend: 'Suspend',
     restore: 'Restore',

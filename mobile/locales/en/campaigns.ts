@@ -52,4 +52,5 @@ export const campaigns = {
     searchDeals: 'Search deals or places',
     noDeals: 'No time-limited deal matches. Merchants set a sale window in their deal editor.',
   },
+  vote: 'Vote',
 };

@@ -4,6 +4,6 @@ export const hoursInput = {
   closes: '{{day}} until',
   addHours: 'Add hours on {{day}}',
   remove: 'Remove {{label}}',
-  closedDates: 'Days off',
   addClosedDate: 'Add this day off',
+  newClosedDate: 'Add a day off',
 };

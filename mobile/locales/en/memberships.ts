@@ -24,4 +24,5 @@ export const memberships = {
     benefits: 'Benefits',
     add: 'Add a level',
   },
+  lookupHint: 'Scan the customer’s card, or type the 8 characters under it.',
 };

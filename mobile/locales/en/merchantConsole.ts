@@ -44,4 +44,9 @@ export const merchantConsole = {
   },
   switchBranch: 'Switch branch',
   noServices: 'Switch on a service to sell deals, take bookings and more.',
+  groups: {
+    counter: 'At the counter',
+    selling: 'What you sell',
+    business: 'Your business',
+  },
 };

@@ -54,6 +54,6 @@ export const orders = {
     refundFailure: 'The provider refused: {{failureCode}}',
     retry: 'Retry refund',
     noFailedRefunds: 'No refund has failed.',
-    noFailedRefundsHint: 'One that a provider refuses appears here to retry.',
+    noFailedRefundsHint: 'If WeChat Pay or Alipay refuses a refund, you can retry it here.',
   },
 };

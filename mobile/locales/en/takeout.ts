@@ -39,7 +39,7 @@ export const takeout = {
   notePlaceholder: 'Less spicy, no cutlery…',
   refundNote: 'You get a full refund if the shop doesn’t accept your order.',
   scheduledFor: 'Scheduled for {{time}}',
-  expectedBy: 'Due {{time}}',
+  expectedBy: 'Due: {{time}}',
   acceptDeadline: 'If the shop hasn’t accepted by {{time}}, you get a full refund.',
   cancel: 'Cancel and refund',
   cancelMessage: 'The money goes back the way you paid.',

@@ -38,6 +38,7 @@ export const admin: Translations['admin'] = {
     currency: '货币代码',
     timeZone: '时区',
     added: '城市已添加。',
+    timeZoneHint: '如果列表中没有，请输入完整的时区名称，例如 America/Lima。',
   },
   users: {
     search: '手机号或昵称',

@@ -52,4 +52,5 @@ export const campaigns: Translations['campaigns'] = {
     searchDeals: '搜索团购或商户',
     noDeals: '没有匹配的限时团购。商家可在团购中设置抢购时段。',
   },
+  vote: '投票',
 };

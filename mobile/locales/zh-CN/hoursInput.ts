@@ -6,6 +6,6 @@ export const hoursInput: Translations['hoursInput'] = {
   closes: '{{day}}结束时间',
   addHours: '添加{{day}}时段',
   remove: '移除{{label}}',
-  closedDates: '休息日',
   addClosedDate: '添加休息日',
+  newClosedDate: '添加休息日',
 };

@@ -25,4 +25,5 @@ export const memberships: Translations['memberships'] = {
     benefits: '权益',
     add: '添加等级',
   },
+  lookupHint: '扫描顾客的会员码，或输入二维码下方的 8 位字符。',
 };

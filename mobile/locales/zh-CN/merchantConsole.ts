@@ -46,4 +46,9 @@ export const merchantConsole: Translations['merchantConsole'] = {
   },
   switchBranch: '切换门店',
   noServices: '开通服务后即可出售团购、接受预订等。',
+  groups: {
+    counter: '日常接待',
+    selling: '商品与优惠',
+    business: '门店管理',
+  },
 };

@@ -56,6 +56,6 @@ export const orders: Translations['orders'] = {
     refundFailure: '支付渠道拒绝：{{failureCode}}',
     retry: '重试退款',
     noFailedRefunds: '没有失败的退款。',
-    noFailedRefundsHint: '被支付渠道拒绝的退款会出现在这里。',
+    noFailedRefundsHint: '被微信支付或支付宝拒绝的退款可以在这里重试。',
   },
 };

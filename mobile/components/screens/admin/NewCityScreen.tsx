@@ -11,6 +11,7 @@ import { useSchemaForm } from '@/hooks/app/useSchemaForm';
 import { useCity } from '@/hooks/cities/useCities';
 import { showToast } from '@/stores/toastStore';
 import { navigateBack } from '@/utils/navigateBack';
+import { TimeZoneField } from './TimeZoneField';
 
 export function NewCityScreen() {
   const { t } = useTranslation();
@@ -70,13 +71,7 @@ export function NewCityScreen() {
           <CodeField control={control} name="currency" label={t('admin.city.currency')} />
         </View>
       </View>
-      <TextField
-        control={control}
-        name="timeZone"
-        label={t('admin.city.timeZone')}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <TimeZoneField control={control} name="timeZone" label={t('admin.city.timeZone')} />
     </FormScreen>
   );
 }

@@ -11,7 +11,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
 import { Photo } from '@/components/ui/Photo';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { Stars } from '@/components/ui/Stars';
+import { StarRating } from '@/components/ui/Stars';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useBookableHospitals } from '@/hooks/bookings/useBookings';
@@ -25,7 +25,7 @@ function HospitalCard({ hospital }: { hospital: MerchantSummary }) {
       <Photo mediaId={hospital.coverMediaId} fallbackIcon={Hospital} className="h-[72px] w-[72px]" />
       <View className="flex-1 gap-1">
         <Text variant="item">{getMerchantName(hospital)}</Text>
-        {hospital.rating !== null && <Stars rating={hospital.rating} />}
+        {hospital.rating !== null && <StarRating rating={hospital.rating} />}
         <Text variant="caption">{joinDetails(hospital.district, hospital.address)}</Text>
       </View>
       <Icon icon={ChevronRight} size={18} tone="foreground-muted" />

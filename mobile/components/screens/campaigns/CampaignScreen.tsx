@@ -1,21 +1,19 @@
 import type { CampaignDetail, Deal } from '@tandian/contracts';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { FestiveBackground } from '@/components/campaign/FestiveBackground';
 import { useCampaignTiming } from '@/components/campaign/useCampaignTiming';
 import { BuyButton } from '@/components/deal/BuyButton';
 import { DealCard } from '@/components/deal/DealCard';
 import { useSaleWindowLabel } from '@/components/deal/useSaleWindowLabel';
 import { Button } from '@/components/ui/Button';
-import { Heading } from '@/components/ui/Heading';
 import type { QueryState } from '@/components/ui/QueryView';
-import { PendingScreen, Screen } from '@/components/ui/Screen';
+import { PendingScreen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { runSignedIn } from '@/hooks/account/useAccount';
 import { useCampaign, useDrawRedPacket } from '@/hooks/campaigns/useCampaigns';
 import { joinDetails } from '@/utils/joinDetails';
+import { CampaignFrame } from './CampaignFrame';
 import { DebateSides } from './DebateSides';
 import { DrawCard, getDrawState } from './DrawCard';
 
@@ -51,16 +49,13 @@ function LoadedCampaign({ campaign, query }: { campaign: CampaignDetail; query: 
       <Button label={t('vouchers.findDeal')} onPress={() => router.dismissTo('/search')} />
     );
   return (
-    <Screen title={t(`campaigns.kinds.${campaign.kind}`)} query={query} footer={footer}>
-      <View className="gap-2 overflow-hidden rounded-2xl bg-festive px-5 py-6">
-        <FestiveBackground />
-        <Heading variant="title" tone="white">
-          {campaign.topic}
-        </Heading>
-        <Text tone="white" weight="medium">
-          {joinDetails(isDebate && t('campaigns.votes', { count: campaign.votesA + campaign.votesB }), countdown)}
-        </Text>
-      </View>
+    <CampaignFrame
+      title={t(`campaigns.kinds.${campaign.kind}`)}
+      topic={campaign.topic}
+      details={joinDetails(isDebate && t('campaigns.votes', { count: campaign.votesA + campaign.votesB }), countdown)}
+      query={query}
+      footer={footer}
+    >
       {isDebate && <DebateSides campaign={campaign} isActive={phase === 'active'} />}
       <DrawCard campaign={campaign} state={drawState} />
       {campaign.deals.length > 0 && (
@@ -73,7 +68,7 @@ function LoadedCampaign({ campaign, query }: { campaign: CampaignDetail; query: 
       <Section title={t('campaigns.rules')}>
         <Text tone="foreground-muted">{campaign.rules}</Text>
       </Section>
-    </Screen>
+    </CampaignFrame>
   );
 }
 

@@ -40,7 +40,8 @@ export function DebateSides({ campaign, isActive }: { campaign: CampaignDetail; 
           {isActive && !ownSide && (
             <Button
               className="mt-2 px-2"
-              label={t('campaigns.voteFor', { side: label })}
+              label={t('campaigns.vote')}
+              accessibilityLabel={t('campaigns.voteFor', { side: label })}
               isDisabled={castVote.isPending}
               needsNetwork
               onPress={() =>

@@ -7,17 +7,17 @@ import { PendingBookingsSection } from '@/components/booking/PendingBookingsSect
 import { QueueCallerSection } from '@/components/queue/QueueCallerSection';
 import { IncomingTakeoutSection } from '@/components/takeout/IncomingTakeoutSection';
 import { Button } from '@/components/ui/Button';
+import { IconGrid } from '@/components/ui/IconGrid';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useConsoleMerchant } from '@/hooks/console/useManagedMerchants';
 import { useMerchantActivity } from '@/hooks/console/useStatement';
 import { ActivityTiles } from './ActivityTiles';
 import { BranchSwitcher } from './BranchSwitcher';
-import { listConsoleTools } from './consoleTools';
+import { listConsoleToolGroups } from './consoleTools';
 
 export function ConsoleHomeScreen() {
   const { t } = useTranslation();
@@ -46,16 +46,18 @@ export function ConsoleHomeScreen() {
       {merchant.role === 'owner' && merchant.services.length === 0 && (
         <Notice message={t('merchantConsole.noServices')} />
       )}
-      <RowGroup>
-        {listConsoleTools(merchant).map(({ path, icon }) => (
-          <Row
-            key={path}
-            icon={icon}
-            title={t(`merchantConsole.tools.${path}`)}
-            onPress={() => router.push(`/console/${merchant.id}/${path}`)}
+      {listConsoleToolGroups(merchant).map(({ name, tools }) => (
+        <Section key={name} title={t(`merchantConsole.groups.${name}`)}>
+          <IconGrid
+            columnCount={4}
+            items={tools.map(({ path, icon }) => ({
+              icon,
+              label: t(`merchantConsole.tools.${path}`),
+              onPress: () => router.push(`/console/${merchant.id}/${path}`),
+            }))}
           />
-        ))}
-      </RowGroup>
+        </Section>
+      ))}
     </Screen>
   );
 }

@@ -32,33 +32,59 @@ interface ConsoleTool {
   services?: MerchantService[];
 }
 
-const CONSOLE_TOOLS: ConsoleTool[] = [
-  { path: 'bookings', icon: CalendarCheck, role: 'staff', services: ['booking'] },
-  { path: 'queue', icon: Users, role: 'staff', services: ['queue'] },
-  { path: 'takeout-orders', icon: Bike, role: 'staff', services: ['takeout'] },
-  { path: 'arrivals', icon: ConciergeBell, role: 'staff', services: ['hotel'] },
-  { path: 'receipts', icon: ReceiptText, role: 'staff', services: ['scan_pay'] },
-  { path: 'pay-code', icon: QrCode, role: 'staff', services: ['scan_pay'] },
-  { path: 'members', icon: CreditCard, role: 'staff', services: ['membership'] },
-  { path: 'reviews', icon: MessageSquare, role: 'staff' },
-  { path: 'statement', icon: ChartColumn, role: 'owner' },
-  { path: 'deals', icon: Ticket, role: 'owner', services: ['deals'] },
-  { path: 'menu', icon: Utensils, role: 'owner', services: ['takeout'] },
-  { path: 'delivery', icon: MapPinned, role: 'owner', services: ['takeout'] },
-  { path: 'showtimes', icon: Clapperboard, role: 'owner', services: ['film'] },
-  { path: 'rooms', icon: BedDouble, role: 'owner', services: ['hotel'] },
-  { path: 'promotions', icon: Tag, role: 'owner', services: ['scan_pay', 'takeout'] },
-  { path: 'membership-levels', icon: Medal, role: 'owner', services: ['membership'] },
-  { path: 'profile', icon: Store, role: 'owner' },
-  { path: 'hours', icon: Clock, role: 'owner' },
-  { path: 'staff', icon: UserCog, role: 'owner' },
-  { path: 'services', icon: ToggleRight, role: 'owner' },
+interface ConsoleToolGroup {
+  name: keyof Translations['merchantConsole']['groups'];
+  tools: ConsoleTool[];
+}
+
+const TOOL_GROUPS: ConsoleToolGroup[] = [
+  {
+    name: 'counter',
+    tools: [
+      { path: 'bookings', icon: CalendarCheck, role: 'staff', services: ['booking'] },
+      { path: 'queue', icon: Users, role: 'staff', services: ['queue'] },
+      { path: 'takeout-orders', icon: Bike, role: 'staff', services: ['takeout'] },
+      { path: 'arrivals', icon: ConciergeBell, role: 'staff', services: ['hotel'] },
+      { path: 'receipts', icon: ReceiptText, role: 'staff', services: ['scan_pay'] },
+      { path: 'pay-code', icon: QrCode, role: 'staff', services: ['scan_pay'] },
+      { path: 'members', icon: CreditCard, role: 'staff', services: ['membership'] },
+      { path: 'reviews', icon: MessageSquare, role: 'staff' },
+    ],
+  },
+  {
+    name: 'selling',
+    tools: [
+      { path: 'deals', icon: Ticket, role: 'owner', services: ['deals'] },
+      { path: 'promotions', icon: Tag, role: 'owner', services: ['scan_pay', 'takeout'] },
+      { path: 'menu', icon: Utensils, role: 'owner', services: ['takeout'] },
+      { path: 'delivery', icon: MapPinned, role: 'owner', services: ['takeout'] },
+      { path: 'showtimes', icon: Clapperboard, role: 'owner', services: ['film'] },
+      { path: 'rooms', icon: BedDouble, role: 'owner', services: ['hotel'] },
+      { path: 'membership-levels', icon: Medal, role: 'owner', services: ['membership'] },
+      { path: 'services', icon: ToggleRight, role: 'owner' },
+    ],
+  },
+  {
+    name: 'business',
+    tools: [
+      { path: 'statement', icon: ChartColumn, role: 'owner' },
+      { path: 'profile', icon: Store, role: 'owner' },
+      { path: 'hours', icon: Clock, role: 'owner' },
+      { path: 'staff', icon: UserCog, role: 'owner' },
+    ],
+  },
 ];
 
-export function listConsoleTools(merchant: ManagedMerchant): ConsoleTool[] {
-  return CONSOLE_TOOLS.filter(
-    ({ role, services }) =>
-      (role === 'staff' || merchant.role === 'owner') &&
-      (services?.some((service) => merchant.services.includes(service)) ?? true),
+function isToolAvailable({ role, services }: ConsoleTool, merchant: ManagedMerchant): boolean {
+  return (
+    (role === 'staff' || merchant.role === 'owner') &&
+    (services?.some((service) => merchant.services.includes(service)) ?? true)
   );
+}
+
+export function listConsoleToolGroups(merchant: ManagedMerchant): ConsoleToolGroup[] {
+  return TOOL_GROUPS.map(({ name, tools }) => ({
+    name,
+    tools: tools.filter((tool) => isToolAvailable(tool, merchant)),
+  })).filter(({ tools }) => tools.length > 0);
 }

@@ -46,11 +46,17 @@ export function GuideEntryFields({ control, index, section, currency }: GuideEnt
               />
             </View>
           </View>
-          <TextField control={control} name={`entries.${index}.venue.strengths`} label={t('guides.venue.strengths')} />
+          <TextField
+            control={control}
+            name={`entries.${index}.venue.strengths`}
+            label={t('guides.venue.strengths')}
+            wrapsText
+          />
           <TextField
             control={control}
             name={`entries.${index}.venue.weaknesses`}
             label={t('guides.venue.weaknesses')}
+            wrapsText
           />
         </>
       )}

@@ -5,6 +5,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDateLocalizer } from '@/components/order/useDateLocalizer';
 import { Badge, type BadgeTone } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { CallButton } from '@/components/ui/CallButton';
@@ -25,6 +26,7 @@ const STATUS_TONES: Record<Arrival['status'], BadgeTone> = {
 
 function ArrivalCard({ arrival: { guest, roomName, period, status } }: { arrival: Arrival }) {
   const { t } = useTranslation();
+  const localizeDates = useDateLocalizer();
   return (
     <Card className="flex-row items-center">
       <View className="flex-1 gap-1">
@@ -33,7 +35,7 @@ function ArrivalCard({ arrival: { guest, roomName, period, status } }: { arrival
           <Badge tone={STATUS_TONES[status]} label={t(`hotelConsole.arrivalStatus.${status}`)} />
         </View>
         <Text>{roomName}</Text>
-        <Text variant="caption">{period}</Text>
+        <Text variant="caption">{localizeDates(period)}</Text>
       </View>
       {guest && <CallButton label={t('hotelConsole.call', { name: guest.name })} phone={guest.phone} />}
     </Card>

@@ -40,7 +40,7 @@ export function MemberLookupScreen() {
       }
     >
       <Scanner onScan={handleScan} deniedMessage={t('vouchers.redemption.cameraDenied')} />
-      <CodeField control={form.control} name="code" label={t('memberships.code')} />
+      <CodeField control={form.control} name="code" label={t('memberships.code')} hint={t('memberships.lookupHint')} />
       {card && (
         <Sheet title={card.nickname} onClose={lookUpMember.reset}>
           <MemberCard card={card} />

@@ -40,7 +40,12 @@ function LevelsForm({ merchantId, levels }: { merchantId: string; levels: Member
               label={t('memberships.editor.minPoints')}
             />
           )}
-          <TextField control={control} name={`levels.${index}.benefits`} label={t('memberships.editor.benefits')} />
+          <TextField
+            control={control}
+            name={`levels.${index}.benefits`}
+            label={t('memberships.editor.benefits')}
+            wrapsText
+          />
         </Section>
       ))}
       {fields.length < MAX_MEMBERSHIP_LEVEL_COUNT && (

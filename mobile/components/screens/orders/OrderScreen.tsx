@@ -9,6 +9,7 @@ import { OrderReferences } from '@/components/order/OrderReferences';
 import { OrderTimeline } from '@/components/order/OrderTimeline';
 import { ReceiptCard } from '@/components/order/ReceiptCard';
 import { RefundCard } from '@/components/order/RefundCard';
+import { useDateLocalizer } from '@/components/order/useDateLocalizer';
 import { TakeoutTracking } from '@/components/takeout/TakeoutTracking';
 import { Button } from '@/components/ui/Button';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
@@ -55,6 +56,7 @@ function UnpaidOrderActions({ order }: { order: Order }) {
 
 function OrderVouchers({ orderId }: { orderId: string }) {
   const { t } = useTranslation();
+  const localizeDates = useDateLocalizer();
   const vouchers = useOrderVouchers(orderId).data?.items ?? [];
   return (
     <RowGroup>
@@ -63,7 +65,7 @@ function OrderVouchers({ orderId }: { orderId: string }) {
           key={id}
           icon={Ticket}
           title={formatCode(code)}
-          subtitle={subtitle}
+          subtitle={subtitle && localizeDates(subtitle)}
           value={t(`vouchers.status.${status}`)}
           onPress={() => router.push(`/vouchers/${id}`)}
         />

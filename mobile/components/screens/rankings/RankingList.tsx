@@ -40,20 +40,26 @@ function RankingEntryCard({ entry }: { entry: RankingEntry }) {
       </Text>
       <MerchantCover merchant={merchant} className="h-14 w-14" />
       <View className="flex-1 gap-0.5">
-        <Text variant="item">{entry.personLabel}</Text>
-        {entry.specialty ? (
-          <Text variant="caption" tone="foreground">
-            {entry.specialty}
+        <View className="flex-row gap-2">
+          <View className="flex-1 gap-0.5">
+            <Text variant="item">{entry.personLabel}</Text>
+            {entry.specialty ? (
+              <Text variant="caption" tone="foreground">
+                {entry.specialty}
+              </Text>
+            ) : null}
+          </View>
+          <PersonScore person={entry} />
+        </View>
+        <View className="flex-row gap-2">
+          <Text variant="caption" className="flex-1">
+            {getMerchantName(merchant)}
           </Text>
-        ) : null}
-        <Text variant="caption">
-          {joinDetails(
-            getMerchantName(merchant),
-            isUserPosition ? formatDistance(getDistanceMeters(origin, merchant)) : merchant.district,
-          )}
-        </Text>
+          <Text variant="caption">
+            {isUserPosition ? formatDistance(getDistanceMeters(origin, merchant)) : merchant.district}
+          </Text>
+        </View>
       </View>
-      <PersonScore person={entry} />
     </Card>
   );
 }

@@ -13,7 +13,7 @@ import { Heading } from '@/components/ui/Heading';
 import { PagedList } from '@/components/ui/PagedList';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { Stars } from '@/components/ui/Stars';
+import { StarRating } from '@/components/ui/Stars';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useCity } from '@/hooks/cities/useCities';
@@ -28,28 +28,28 @@ function TakeoutMerchantCard({ merchant, hasDestination }: { merchant: TakeoutMe
   const { rating, terms } = merchant;
   const distanceMeters = merchant.distanceMeters ?? 0;
   return (
-    <Card onPress={() => router.push(`/merchants/${merchant.id}/takeout`)} className="flex-row p-2.5">
-      <MerchantCover merchant={merchant} className="h-24 w-24" />
-      <View className="flex-1 gap-1">
-        <View className="flex-row items-center gap-2">
-          <Text variant="item" numberOfLines={1} className="flex-1">
+    <Card onPress={() => router.push(`/merchants/${merchant.id}/takeout`)} className="gap-2 p-3">
+      <View className="flex-row items-center gap-3">
+        <MerchantCover merchant={merchant} className="h-[72px] w-[72px]" />
+        <View className="flex-1 gap-1">
+          <Text variant="item" numberOfLines={1}>
             {getMerchantName(merchant)}
           </Text>
-          <Text variant="caption">{formatDistance(distanceMeters)}</Text>
+          {rating !== null && <StarRating rating={rating} />}
+          <View className="flex-row justify-between gap-2">
+            <Text variant="caption" tone={openStatus.isOpen ? 'success' : 'foreground-muted'} className="shrink">
+              {openStatus.label}
+            </Text>
+            <Text variant="caption">{formatDistance(distanceMeters)}</Text>
+          </View>
         </View>
-        <View className="flex-row flex-wrap items-center gap-x-1.5">
-          {rating !== null && <Stars rating={rating} />}
-          <Text variant="caption" tone={openStatus.isOpen ? 'success' : 'foreground-muted'}>
-            {openStatus.label}
-          </Text>
-        </View>
-        <DeliveryTermsSummary terms={terms} currency={merchant.currency} />
-        {hasDestination && distanceMeters > terms.radiusMeters && (
-          <Text variant="caption" tone="warning">
-            {t('takeout.outOfRange')}
-          </Text>
-        )}
       </View>
+      <DeliveryTermsSummary terms={terms} currency={merchant.currency} />
+      {hasDestination && distanceMeters > terms.radiusMeters && (
+        <Text variant="caption" tone="warning">
+          {t('takeout.outOfRange')}
+        </Text>
+      )}
     </Card>
   );
 }

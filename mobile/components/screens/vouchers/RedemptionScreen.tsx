@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Scanner } from '@/components/ui/Scanner';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { VoucherSubtitle } from '@/components/voucher/VoucherSubtitle';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useSchemaForm } from '@/hooks/app/useSchemaForm';
 import { useConsoleMerchant } from '@/hooks/console/useManagedMerchants';
@@ -45,11 +46,7 @@ function RedeemedVoucher({ voucher, onNext }: { voucher: Voucher; onNext: () => 
         <Text variant="item" className="text-center">
           {voucher.title}
         </Text>
-        {voucher.subtitle ? (
-          <Text weight="medium" className="text-center">
-            {voucher.subtitle}
-          </Text>
-        ) : null}
+        <VoucherSubtitle subtitle={voucher.subtitle} weight="medium" className="text-center" />
         <Text variant="caption">{formatCode(voucher.code)}</Text>
         {voucher.terms ? (
           <Text tone="foreground-muted" className="text-center">

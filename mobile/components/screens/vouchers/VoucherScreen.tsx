@@ -16,6 +16,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { PendingScreen, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { VoucherStatusBadge } from '@/components/voucher/VoucherStatusBadge';
+import { VoucherSubtitle } from '@/components/voucher/VoucherSubtitle';
 import { useFormatters } from '@/hooks/app/useFormatters';
 import { useVoucher } from '@/hooks/vouchers/useVouchers';
 import { copyText } from '@/utils/copyText';
@@ -36,11 +37,7 @@ export function VoucherScreen({ voucherId }: { voucherId: string }) {
     <Screen title={t('vouchers.title')} query={query} footer={isUnused && <RefundButton voucher={voucher} />}>
       <Card className="items-center py-5">
         <Heading className="text-center">{voucher.title}</Heading>
-        {voucher.subtitle ? (
-          <Text weight="medium" className="text-center">
-            {voucher.subtitle}
-          </Text>
-        ) : null}
+        <VoucherSubtitle subtitle={voucher.subtitle} weight="medium" className="text-center" />
         <Text variant="caption" className="text-center">
           {joinDetails(
             getMerchantName(voucher.merchant),

@@ -8,10 +8,14 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 
 interface TextFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output>, TextInputProps {
   prefix?: string;
+  /** Wraps one sentence over several lines. The return key ends editing. */
+  wrapsText?: boolean;
   /** Converts the text to the form's value. `defaultValue` then gives the initial text. */
   parseText?: (text: string) => unknown;
   describeError?: (error: FieldError) => string | undefined;
 }
+
+const WRAPPING_PROPS: TextInputProps = { multiline: true, submitBehavior: 'blurAndSubmit', className: 'py-3' };
 
 /** The input is uncontrolled. To show a value that code has set, remount the field with a new `key`. */
 export function TextField<Values extends FieldValues, Output>({
@@ -20,6 +24,7 @@ export function TextField<Values extends FieldValues, Output>({
   label,
   hint,
   prefix,
+  wrapsText = false,
   parseText = String,
   describeError = (error) => error.message,
   defaultValue,
@@ -47,6 +52,7 @@ export function TextField<Values extends FieldValues, Output>({
           onBlur={onBlur}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={inputProps.multiline ? 'min-h-32 py-3' : undefined}
+          {...(wrapsText && WRAPPING_PROPS)}
           {...inputProps}
         />
       </View>
