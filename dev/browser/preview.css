@@ -39,3 +39,7 @@ div:has(+ input[role='switch']) {
 .text-foreground:placeholder-shown {
   color: var(--color-foreground);
 }
+/* The light background of pigeon-maps shows between dark tiles. */
+div:has(> .pigeon-tiles-box) {
+  background: none !important;
+}

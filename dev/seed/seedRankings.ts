@@ -7,7 +7,7 @@ import { getSeededMerchant, type SeedContext } from './seedContext';
 const DEMO_RANKINGS = [
   {
     kind: 'stylist',
-    title: 'Stylists of the season',
+    title: '本季发型师 Top stylists',
     criteria:
       'Scored on three unannounced, paid visits: 50% cut, 30% consultation and 20% how it looks four weeks later.',
     people: [
@@ -21,7 +21,7 @@ const DEMO_RANKINGS = [
   },
   {
     kind: 'designer',
-    title: 'Designers of the year',
+    title: '年度设计师 Top designers',
     criteria:
       'Scored on five finished homes each: 40% use of space, 30% keeping to budget and 30% interviews with the owners.',
     people: [

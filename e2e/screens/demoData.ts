@@ -6,6 +6,7 @@ import { issueTicket } from '@tandian/server/modules/queues/service';
 import { SHANGHAI_CITY_ID } from '../../dev/seed/demoMerchants';
 import { createUnpaidOrder } from '../../dev/seed/seedOrders';
 import { SHOWCASE_MERCHANT_NAME, TEST_PHONES } from '../../dev/seed/testAccounts';
+import { DEMO_TIME_ZONE } from '../support/fixtures';
 
 const selectMerchant = (nameEn: string) => `SELECT id FROM merchants WHERE name_en = '${nameEn}'`;
 const OF_SHOWCASE = `merchant_id = (${selectMerchant(SHOWCASE_MERCHANT_NAME)})`;
@@ -52,7 +53,7 @@ const PARAMETER_QUERIES = {
 async function loadRouteParameters({ pool, clock }): Promise<Record<string, string>> {
   const columns = Object.entries(PARAMETER_QUERIES).map(([name, query]) => `(${query} LIMIT 1) AS "${name}"`);
   const { rows } = await pool.query(`SELECT ${columns.join(', ')}`);
-  const today = toLocalDate(clock.now(), 'Asia/Shanghai');
+  const today = toLocalDate(clock.now(), DEMO_TIME_ZONE);
   return {
     ...rows[0],
     cityId: String(SHANGHAI_CITY_ID),

@@ -32,7 +32,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <View className="flex-1 bg-scrim" style={{ paddingTop: insets.top }}>
             <Pressable accessible={false} tabIndex={-1} onPress={onClose} className="min-h-11 flex-1" />
-            <View className="shrink rounded-t-3xl bg-background">
+            <View className="shrink rounded-t-3xl border border-b-0 border-border bg-background">
               <View className="flex-row items-center justify-between gap-3 p-4 pb-2">
                 <Heading className="shrink">{title}</Heading>
                 <IconButton icon={X} label={t('common.close')} onPress={onClose} />

@@ -24,7 +24,7 @@ export const admin: Translations['admin'] = {
     unclaimed: '该商户尚未被认领，仅支持评价和视频。',
     close: '永久停业',
     closeTitle: '将{{merchantName}}永久停业？',
-    closeMessage: '该店将从搜索中移除，预订、排队和待支付订单会被取消，未履约的订单会退款。此操作无法撤销。',
+    closeMessage: '该店将从搜索中移除，预约、排队和待支付订单会被取消，未履约的订单会退款。此操作无法撤销。',
     closeConfirm: '确认停业',
   },
   city: {

@@ -18,7 +18,7 @@ export const filmConsole: Translations['filmConsole'] = {
   emptyDay: '当天还没有排片',
   emptyDayMessage: '新增场次，或从其他日期复制过来。',
   takenCount: '已订 {{takenCount}}/{{seatCount}}',
-  seatCount_other: '{{count}}个座位',
+  seatCount_other: '{{count}} 个座位',
   cancel: '取消',
   cancelled: '已取消',
   cancelTitle: '取消这个场次？',
@@ -44,6 +44,6 @@ export const filmConsole: Translations['filmConsole'] = {
   rows: '排数',
   columns: '列数',
   layoutHint: '点座位可移除，点箭头可将整列设为过道。',
-  column: '第{{column}}列',
-  cell: '第{{row}}排第{{column}}列',
+  column: '第 {{column}} 列',
+  cell: '第 {{row}} 排第 {{column}} 列',
 };

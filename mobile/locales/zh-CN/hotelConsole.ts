@@ -5,7 +5,7 @@ export const hotelConsole: Translations['hotelConsole'] = {
   create: '新增房型',
   emptyTitle: '还没有房型',
   emptyMessage: '添加房型后即可接受预订。',
-  roomTotal_other: '{{count}}间',
+  roomTotal_other: '{{count}} 间',
   unlisted: '已下架',
   listed: '上架销售',
   listedHint: '下架不影响已有预订。',

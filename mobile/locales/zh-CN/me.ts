@@ -1,7 +1,7 @@
 import type { Translations } from '../translations';
 
 export const me: Translations['me'] = {
-  guestHint: '登录后即可购买团购、预订和写评价。',
+  guestHint: '登录后即可购买团购、预约和写评价。',
   merchantConsole: '商家中心',
   language: '语言',
   languages: {
@@ -21,7 +21,7 @@ export const me: Translations['me'] = {
   signOutConfirm: '确认退出',
   links: {
     orders: '订单',
-    bookings: '预订',
+    bookings: '预约',
     reviews: '我的评价',
     saved: '收藏',
     addresses: '收货地址',
@@ -29,7 +29,7 @@ export const me: Translations['me'] = {
     watch: '手表',
     notifications: '通知设置',
     personalization: '个性化推荐',
-    blockedUsers: '已屏蔽的用户',
+    blockedUsers: '黑名单',
     accountData: '账号与数据',
   },
   editProfile: '编辑资料',
@@ -38,11 +38,11 @@ export const me: Translations['me'] = {
   nicknameHint: '会显示在你的评价和视频上，匿名评价除外。',
   data: {
     exportHeading: '你的数据',
-    exportHint: '获取包含个人资料、评价、订单、预订等账号信息的文件。',
+    exportHint: '获取包含个人资料、评价、订单、预约等账号信息的文件。',
     export: '导出我的数据',
     deleteHeading: '注销账号',
     deleteHint:
-      '注销后，你的个人信息、评价、照片和视频将被删除，预订将被取消，红包和积分失效，名下商户变为未认领。订单会在去除个人信息后保留。',
+      '注销后，你的个人信息、评价、照片和视频将被删除，预约将被取消，红包和积分失效，名下商户变为未认领。订单会在去除个人信息后保留。',
     delete: '注销我的账号',
     deleteTitle: '确定注销账号？',
     deleteMessage: '此操作无法撤销。',

@@ -17,7 +17,7 @@ export const merchant: Translations['merchant'] = {
   dishes: '推荐菜',
   review: '写评价',
   services: {
-    booking: '预订',
+    booking: '预约',
     queue: '排队',
     takeout: '外卖',
     film: '购票',

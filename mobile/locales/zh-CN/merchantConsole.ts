@@ -4,7 +4,7 @@ export const merchantConsole: Translations['merchantConsole'] = {
   tools: {
     deals: '团购',
     services: '服务开关',
-    bookings: '预订管理',
+    bookings: '预约管理',
     queue: '排队叫号',
     reviews: '评价回复',
     receipts: '买单记录',
@@ -26,7 +26,7 @@ export const merchantConsole: Translations['merchantConsole'] = {
   servicesHint: '顾客只会看到你已开通的服务。',
   services: {
     deals: '团购',
-    booking: '预订',
+    booking: '预约',
     queue: '排队',
     takeout: '外卖',
     scan_pay: '扫码买单',
@@ -45,7 +45,7 @@ export const merchantConsole: Translations['merchantConsole'] = {
     hotel: '出售全日房和钟点房',
   },
   switchBranch: '切换门店',
-  noServices: '开通服务后即可出售团购、接受预订等。',
+  noServices: '开通服务后即可出售团购、接受预约等。',
   groups: {
     counter: '日常接待',
     selling: '商品与优惠',

@@ -20,5 +20,5 @@ export const merchantProfile: Translations['merchantProfile'] = {
   addDish: '添加菜品',
   removeDish: '移除菜品',
   showHours: '显示营业时间',
-  showHoursHint: '预订、外卖和“营业中”筛选都需要营业时间。',
+  showHoursHint: '预约、外卖和“营业中”筛选都需要营业时间。',
 };

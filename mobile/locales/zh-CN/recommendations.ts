@@ -9,7 +9,7 @@ export const recommendations: Translations['recommendations'] = {
   walkIn: '直接到店',
   reasons: {
     ordered: '因为你在{{name}}消费过',
-    booked: '因为你预订过{{name}}',
+    booked: '因为你预约过{{name}}',
     saved: '因为你收藏了{{name}}',
     reviewed: '因为你给过{{name}}好评',
     viewed: '因为你看过{{name}}',
@@ -30,7 +30,7 @@ export const recommendations: Translations['recommendations'] = {
     heading: '推荐',
     headingAccent: '如何产生',
     explanation:
-      '我们根据你消费、预订、收藏、浏览或好评过的商户，推荐喜好相近的人常去的地方，并优先展示附近正在营业的商户。',
+      '我们根据你消费、预约、收藏、浏览或好评过的商户，推荐喜好相近的人常去的地方，并优先展示附近正在营业的商户。',
     privacy: '浏览记录只保存在这台手机上，仅在获取推荐时发送。医院预约不会用于推荐。',
   },
 };

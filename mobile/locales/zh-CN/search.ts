@@ -41,5 +41,5 @@ export const search: Translations['search'] = {
   tryOtherCity: '换个分类或城市看看吧。',
   noMatchInViewport: '当前区域没有符合条件的商户。',
   showFirstResult: '查看结果',
-  placesHere: '此处有{{count}}家商户',
+  placesHere: '此处有 {{count}} 家商户',
 };

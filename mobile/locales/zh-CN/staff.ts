@@ -1,7 +1,7 @@
 import type { Translations } from '../translations';
 
 export const staff: Translations['staff'] = {
-  rights: '店员可以验券，处理预订、排队和订单。只有店主可以查看对账单、修改价格和管理店员。',
+  rights: '店员可以验券，处理预约、排队和订单。只有店主可以查看对账单、修改价格和管理店员。',
   roles: {
     owner: '店主',
     staff: '店员',

@@ -6,7 +6,7 @@ export const wallet: Translations['wallet'] = {
   guestTitle: '你的券都在这里。',
   guestHint: '登录后查看。',
   tabs: {
-    vouchers: '券',
+    vouchers: '票券',
     redPackets: '红包',
     cards: '会员卡',
   },

@@ -31,9 +31,9 @@ function PhotoList({ merchantId }: { merchantId: string }) {
     <PagedList
       query={query}
       header={header}
-      columnCount={2}
+      columnCount={3}
       renderItem={(photo) => (
-        <View className="max-w-[48.5%] flex-1">
+        <View className="max-w-[31.3%] flex-1">
           <PhotoButton photos={photos} index={photos.indexOf(photo)} className="aspect-square" />
         </View>
       )}
