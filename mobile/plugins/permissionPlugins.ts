@@ -25,4 +25,5 @@ export const BLOCKED_ANDROID_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
   'READ_EXTERNAL_STORAGE',
   'WRITE_EXTERNAL_STORAGE',
+  'WRITE_SETTINGS',
 ].map((name) => `android.permission.${name}`);

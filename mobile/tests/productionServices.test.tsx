@@ -54,6 +54,7 @@ jest.mock('react-native-background-actions', () => ({ start: jest.fn(), stop: je
 jest.mock('@uiw/react-native-alipay', () => ({}));
 jest.mock('expo-native-wechat', () => ({}));
 jest.mock('expo-video', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 
 const nativeServices = createNativeServices();
 
