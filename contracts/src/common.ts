@@ -29,6 +29,9 @@ export const amountSchema = z.int().min(0).max(MAX_AMOUNT);
 export const positiveAmountSchema = z.int().min(1).max(MAX_AMOUNT);
 export const latitudeSchema = z.coerce.number<number>().min(-85).max(85).overwrite(flushToZero);
 export const longitudeSchema = z.coerce.number<number>().min(-180).max(180).overwrite(flushToZero);
+export const optionalPositionSchema = z
+  .object({ lat: latitudeSchema.optional(), lng: longitudeSchema.optional() })
+  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), 'lat and lng must be given together');
 export const queryBooleanSchema = z.union([z.boolean(), z.stringbool()]);
 export const emptySchema = z.object({});
 

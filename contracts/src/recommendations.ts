@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cityIdSchema, emptySchema, idSchema, latitudeSchema, longitudeSchema } from './common';
+import { cityIdSchema, emptySchema, idSchema, optionalPositionSchema } from './common';
 import type { Endpoint } from './endpoint';
 import { merchantSummarySchema } from './merchants';
 
@@ -15,16 +15,12 @@ function createIdListSchema(maxCount: number) {
     .pipe(z.array(idSchema).max(maxCount));
 }
 
-const recommendationQuerySchema = z
-  .object({
-    cityId: cityIdSchema,
-    lat: latitudeSchema.optional(),
-    lng: longitudeSchema.optional(),
-    /** Newest first. The server stores neither list. */
-    viewedIds: createIdListSchema(MAX_VIEWED_MERCHANTS),
-    dismissedIds: createIdListSchema(MAX_GUEST_DISMISSALS),
-  })
-  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), 'lat and lng must be given together');
+const recommendationQuerySchema = optionalPositionSchema.safeExtend({
+  cityId: cityIdSchema,
+  /** Newest first. The server stores neither list. */
+  viewedIds: createIdListSchema(MAX_VIEWED_MERCHANTS),
+  dismissedIds: createIdListSchema(MAX_GUEST_DISMISSALS),
+});
 export type RecommendationQuery = z.output<typeof recommendationQuerySchema>;
 
 const signalKindSchema = z.enum(['ordered', 'booked', 'saved', 'reviewed', 'viewed']);

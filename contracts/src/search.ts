@@ -8,6 +8,7 @@ import {
   latitudeSchema,
   longitudeSchema,
   MAX_AMOUNT,
+  optionalPositionSchema,
   pageQuerySchema,
   queryBooleanSchema,
 } from './common';
@@ -18,14 +19,11 @@ export const MAX_SEARCH_QUERY_LENGTH = 100;
 
 const spendSchema = z.coerce.number<number>().int().min(0).max(MAX_AMOUNT);
 
-/** What the list and the map share. */
-const searchFiltersSchema = z.object({
+/** What the list and the map share. The position is the origin of distances, and defaults to the city centre. */
+const searchFiltersSchema = optionalPositionSchema.safeExtend({
   cityId: cityIdSchema,
   query: createTextSchema(0, MAX_SEARCH_QUERY_LENGTH).optional(),
   categoryId: categoryIdSchema.optional(),
-  /** The origin of distances. The default is the city centre. */
-  lat: latitudeSchema.optional(),
-  lng: longitudeSchema.optional(),
   radiusMeters: z.coerce.number<number>().min(1).max(1_000_000).optional(),
   minRating: z.coerce.number<number>().min(0).max(5).optional(),
   minSpend: spendSchema.optional(),
@@ -38,7 +36,7 @@ export type SearchFilters = z.output<typeof searchFiltersSchema>;
 export const searchSortSchema = z.enum(['relevance', 'distance', 'rating', 'spend']);
 export type SearchSort = z.infer<typeof searchSortSchema>;
 
-const searchQuerySchema = searchFiltersSchema.extend({
+const searchQuerySchema = searchFiltersSchema.safeExtend({
   ...pageQuerySchema.shape,
   sort: searchSortSchema.default('relevance'),
 });
@@ -74,14 +72,14 @@ export const searchEndpoints = {
     method: 'get',
     path: '/map/clusters',
     access: 'public',
-    query: searchFiltersSchema.extend(boundsSchema.shape),
+    query: searchFiltersSchema.safeExtend(boundsSchema.shape),
     response: createListSchema(mapClusterSchema),
   },
   listMapMerchants: {
     method: 'get',
     path: '/map/merchants',
     access: 'public',
-    query: searchQuerySchema.extend(boundsSchema.shape),
+    query: searchQuerySchema.safeExtend(boundsSchema.shape),
     response: createPageSchema(merchantSummarySchema),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -7,8 +7,7 @@ import {
   emptySchema,
   idSchema,
   instantSchema,
-  latitudeSchema,
-  longitudeSchema,
+  optionalPositionSchema,
 } from './common';
 import type { Endpoint } from './endpoint';
 import { merchantSummarySchema } from './merchants';
@@ -106,7 +105,7 @@ export const watchEndpoints = {
     method: 'get',
     path: '/watch/snapshot',
     access: 'watch',
-    query: z.object({ lat: latitudeSchema.optional(), lng: longitudeSchema.optional() }),
+    query: optionalPositionSchema,
     response: watchSnapshotSchema,
   },
   sendWatchHandoff: {

@@ -15,7 +15,7 @@ import type { ServerContext } from '../../infrastructure/context';
 import { type Database, runInTransaction } from '../../infrastructure/database';
 import { refreshStaffScreens } from '../merchants/notifyStaff';
 import { lockMerchant } from '../merchants/queries';
-import { getMerchant } from '../merchants/service';
+import { getMerchant, isHospital } from '../merchants/service';
 import { notifyCustomer, notifyMerchant } from './bookingNotifications';
 import {
   cancelUpcomingBookings,
@@ -28,7 +28,6 @@ import {
   selectBookingsInPeriod,
   updateBookingStatus,
 } from './queries';
-import { isHospital } from './setupService';
 import { assertSlotAvailable, getSchedule } from './slotService';
 
 const MAX_UPCOMING_COUNT = 3;

@@ -2,15 +2,11 @@ import type { BookingOptions, BookingResource, BookingResourceInput } from '@tan
 import { ApiError } from '../../infrastructure/apiError';
 import type { ServerContext } from '../../infrastructure/context';
 import { type Database, runInTransaction } from '../../infrastructure/database';
-import { lockMerchant, type MerchantRow } from '../merchants/queries';
-import { getMerchantWithService } from '../merchants/service';
+import { lockMerchant } from '../merchants/queries';
+import { getMerchantWithService, isHospital } from '../merchants/service';
 import { insertResource, selectBookingSettings, selectResources } from './setupQueries';
 
 const MAX_RESOURCE_COUNT = 300;
-
-export function isHospital(merchant: MerchantRow): boolean {
-  return merchant.categoryIds.includes('hospital');
-}
 
 export async function getBookingSetup(
   database: Database,

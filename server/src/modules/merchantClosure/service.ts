@@ -5,13 +5,14 @@ import { insertAuditRecord } from '../audit/queries';
 import { cancelUpcomingBookings } from '../bookings/queries';
 import { rejectPendingClaims } from '../merchants/claimService';
 import { lockMerchant } from '../merchants/queries';
-import { getActiveMerchant, getMerchant } from '../merchants/service';
+import { getActiveMerchant, getMerchant, isHospital } from '../merchants/service';
 import { createNotification } from '../notifications/service';
 import type { OrderContext } from '../orders/orderTypeHandler';
 import { refundOrderUnits } from '../orders/refundService';
 import { cancelUnpaidOrder, runForEachOrder, runWithLockedOrder } from '../orders/service';
 import { selectOrderUnits } from '../orders/unitQueries';
 import { cancelLiveTickets } from '../queues/service';
+import { lockQueue } from '../queues/writeQueries';
 import { markMerchantClosed, selectUnsettledOrders } from './queries';
 
 /** Closed merchants are checked for this long, which covers an order that raced the closure, and an outage. */
@@ -24,8 +25,8 @@ async function notifyCustomer(
   link: string,
   now: Date,
 ): Promise<void> {
-  const { name, nameEn, categoryIds } = await getMerchant(client, merchantId);
-  const params = { merchantName: name, merchantNameEn: nameEn, isPrivate: categoryIds.includes('hospital') };
+  const merchant = await getMerchant(client, merchantId);
+  const params = { merchantName: merchant.name, merchantNameEn: merchant.nameEn, isPrivate: isHospital(merchant) };
   await createNotification(client, { userId, kind: 'merchant_closed', params, link }, now);
 }
 
@@ -59,6 +60,8 @@ export async function closeMerchant(context: OrderContext, adminId: string, merc
     await markMerchantClosed(client, merchantId, now);
     await rejectPendingClaims(client, merchantId, now);
     const bookings = await cancelUpcomingBookings(client, 'merchant', merchantId, now);
+    // The lock waits for a ticket that is being issued, which would otherwise stay live.
+    await lockQueue(client, merchantId);
     const tickets = await cancelLiveTickets(client, 'merchant', merchantId, now);
     // A walk-in's ticket has no user.
     for (const userId of new Set([...bookings, ...tickets].flatMap((reservation) => reservation.userId ?? []))) {

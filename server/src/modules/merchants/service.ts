@@ -7,6 +7,10 @@ import { lockMerchant, type MerchantRow, selectMerchant, updateMerchantService }
 
 const PHONE_LOOKUP_LIMIT = { name: 'merchant phone lookup', maxCount: 30, windowMinutes: MINUTES_PER_DAY };
 
+export function isHospital(merchant: MerchantRow): boolean {
+  return merchant.categoryIds.includes('hospital');
+}
+
 export async function getMerchant(database: Database, merchantId: string): Promise<MerchantRow> {
   return requireFound(await selectMerchant(database, merchantId), `merchantId ${merchantId}`);
 }

@@ -2,7 +2,7 @@ import { isTicketLive, NEAR_AHEAD_COUNT, type NotificationKind, type QueueTicket
 import type { PoolClient } from 'pg';
 import { requireFound } from '../../infrastructure/apiError';
 import { refreshStaffScreens } from '../merchants/notifyStaff';
-import { getMerchant } from '../merchants/service';
+import { getMerchant, isHospital } from '../merchants/service';
 import { publishPushEvents, type PushEvent } from '../notifications/pushEvents';
 import { createNotification } from '../notifications/service';
 import { selectLiveTickets, selectTicket } from './queries';
@@ -17,13 +17,13 @@ async function notifyHolder(
   if (userId === null) {
     return;
   }
-  const { name, nameEn, categoryIds } = await getMerchant(client, merchantId);
+  const merchant = await getMerchant(client, merchantId);
   const params = {
-    merchantName: name,
-    merchantNameEn: nameEn,
+    merchantName: merchant.name,
+    merchantNameEn: merchant.nameEn,
     ticketNumber: number,
     aheadCount,
-    isPrivate: categoryIds.includes('hospital'),
+    isPrivate: isHospital(merchant),
   };
   await createNotification(client, { userId, kind, params, link: `/merchants/${merchantId}/queue` }, now);
 }

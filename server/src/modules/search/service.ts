@@ -46,9 +46,6 @@ function decodeSearchCursor(text: string | undefined, sort: SearchSort) {
 }
 
 function buildCriteria(filters: SearchFilters, city: CityRow, now: Date, bounds?: Bounds): SearchCriteria {
-  if ((filters.lat === undefined) !== (filters.lng === undefined)) {
-    throw new ApiError('invalid_input', 'lat and lng must be given together');
-  }
   if (bounds && (bounds.south > bounds.north || bounds.west > bounds.east)) {
     throw new ApiError('invalid_input', 'south must not exceed north, and west must not exceed east');
   }

@@ -28,12 +28,10 @@ export async function deleteAddress(database: Database, userId: string, addressI
   await executeStatement(database, sql`DELETE FROM addresses WHERE id = ${addressId} AND user_id = ${userId}`);
 }
 
-/** Deletes the user's saved addresses, and the address, contact and note of each of their orders. */
+/** Deletes the address, contact and note from each of the user's orders. */
 export async function eraseTakeoutPersonalData(database: Database, userId: string): Promise<void> {
   await executeStatement(
     database,
-    sql`
-    WITH deleted AS (DELETE FROM addresses WHERE user_id = ${userId})
-    UPDATE orders SET details = details - 'recipient' WHERE user_id = ${userId} AND type = 'takeout'`,
+    sql`UPDATE orders SET details = details - 'recipient' WHERE user_id = ${userId} AND type = 'takeout'`,
   );
 }

@@ -1,5 +1,4 @@
 import { type Coordinates, findNearestCity, type WatchSnapshot } from '@tandian/contracts';
-import { ApiError } from '../../infrastructure/apiError';
 import type { ServerContext } from '../../infrastructure/context';
 import { type Database, runInTransaction } from '../../infrastructure/database';
 import { enforceRateLimit } from '../../infrastructure/rateLimit';
@@ -36,9 +35,6 @@ export async function getWatchSnapshot(
   userId: string,
   query: Partial<Coordinates>,
 ): Promise<WatchSnapshot> {
-  if ((query.lat === undefined) !== (query.lng === undefined)) {
-    throw new ApiError('invalid_input', 'lat and lng must be given together');
-  }
   const now = context.clock.now();
   const { city, position } = await findSearchOrigin(context.pool, userId, query);
   const matches = city && (await searchMerchants(context, { ...NEARBY_SEARCH, ...position, cityId: city.id }));
