@@ -18,6 +18,8 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
 }
 
+test.describe.configure({ mode: 'parallel' });
+
 for (const role of ROLES) {
   test(`the ${role} screens have no serious accessibility violation`, async ({ page, visitScreens }) => {
     test.slow();

@@ -9,6 +9,7 @@ const OUTPUT_DIRECTORY = fileURLToPath(new URL('../screenshots', import.meta.url
 const STRIP_PATH = fileURLToPath(new URL('../docs/screenshots.png', import.meta.url));
 const MAX_CAPTURE_HEIGHT = 2000;
 
+/** `SCREENS=wallet npm run screenshots -- --grep zh-360` captures the matching screens of one variant. */
 const VARIANTS = [
   { name: 'en-360', locale: 'en-GB', viewport: { width: 360, height: 740 }, colorSchemes: ['light', 'dark'] },
   { name: 'zh-360', locale: 'zh-CN', viewport: { width: 360, height: 740 }, colorSchemes: ['light', 'dark'] },

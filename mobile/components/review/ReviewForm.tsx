@@ -111,7 +111,7 @@ export function ReviewForm({
         name="text"
         label={t('reviews.text')}
         placeholder={t(isMerchantReview ? 'reviews.textPlaceholder' : 'reviews.productPlaceholder')}
-        hint={`${countCodePoints(text)} / ${REVIEW_TEXT_LENGTH.max}`}
+        hint={t('reviews.textLength', { length: countCodePoints(text), ...REVIEW_TEXT_LENGTH })}
         multiline
       />
       <PhotosField

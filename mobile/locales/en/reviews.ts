@@ -88,4 +88,5 @@ export const reviews = {
     emptyHint: 'Open a place you’ve been to and tap Review.',
   },
   productPlaceholder: 'How long have you used it, and how does it suit you?',
+  textLength: '{{length}} / {{max}} · at least {{min}} characters',
 };

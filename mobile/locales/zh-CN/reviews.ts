@@ -86,4 +86,5 @@ export const reviews: Translations['reviews'] = {
     emptyHint: '打开去过的店，写下你的体验吧。',
   },
   productPlaceholder: '用了多久？肤质和使用感受如何？',
+  textLength: '{{length}} / {{max}} · 至少 {{min}} 字',
 };
