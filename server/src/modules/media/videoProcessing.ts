@@ -50,18 +50,24 @@ async function remuxVideo(input: Input, outputPath: string): Promise<void> {
     format: new Mp4OutputFormat({ fastStart: false }),
     target: new FilePathTarget(outputPath, { chunked: false }),
   });
-  const conversion = await Conversion.init({
-    input,
-    output,
-    tracks: 'primary',
-    copy: { mode: 'forced' },
-    tags: {},
-    showWarnings: false,
-  });
-  if (!conversion.utilizedTracks.some((track) => track.isVideoTrack())) {
-    throw new ApiError('media_invalid', 'the file has no video track with a supported codec');
+  try {
+    const conversion = await Conversion.init({
+      input,
+      output,
+      tracks: 'primary',
+      copy: { mode: 'forced' },
+      tags: {},
+      showWarnings: false,
+    });
+    if (!conversion.utilizedTracks.some((track) => track.isVideoTrack())) {
+      throw new ApiError('media_invalid', 'the file has no video track with a supported codec');
+    }
+    await conversion.execute();
+  } catch (error) {
+    // The target holds its file open from its construction.
+    await output.cancel();
+    throw error;
   }
-  await conversion.execute();
 }
 
 /** Validates the upload, writes it as an MP4 file without metadata, and returns its duration in whole seconds. */
