@@ -56,7 +56,7 @@ for (const { name, locale, viewport, colorSchemes } of VARIANTS) {
 }
 
 test.describe('readme', () => {
-  test.use({ deviceScaleFactor: 1.5 });
+  test.use({ viewport: { width: 390, height: 812 }, deviceScaleFactor: 1.5 });
 
   test('strip of five screens', async ({ browser, demoServer, routeParameters, locale }) => {
     const images = [];
