@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { test } from './screens/fixtures';
 import { listScreens, ROLES } from './screens/screenCatalog';
 import { createScreenVisitor, waitForRender } from './screens/visitScreens';
@@ -34,6 +34,24 @@ function measureOverflow(page: Page): Promise<number> {
   });
 }
 
+function getRenderedColorScheme(page: Page) {
+  return page.evaluate(() => {
+    const [red] = getComputedStyle(document.querySelector('.bg-background')).backgroundColor.match(/\d+/);
+    return Number(red) < 128 ? 'dark' : 'light';
+  });
+}
+
+/** The preview can miss a change that arrives while a list renders, so a missed change is undone and repeated. */
+async function applyColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: await getRenderedColorScheme(page) });
+    await waitForRender(page);
+    await page.emulateMedia({ colorScheme });
+    await waitForRender(page);
+    expect(await getRenderedColorScheme(page)).toBe(colorScheme);
+  }).toPass({ timeout: 60_000 });
+}
+
 for (const { name, locale, viewport, colorSchemes } of VARIANTS) {
   test.describe(name, () => {
     test.use({ locale, viewport });
@@ -44,8 +62,7 @@ for (const { name, locale, viewport, colorSchemes } of VARIANTS) {
           const height = Math.min(viewport.height + (await measureOverflow(page)), MAX_CAPTURE_HEIGHT);
           await page.setViewportSize({ ...viewport, height });
           for (const colorScheme of colorSchemes) {
-            await page.emulateMedia({ colorScheme });
-            await waitForRender(page);
+            await applyColorScheme(page, colorScheme);
             await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${colorScheme}/${screen.name}.png` });
           }
           await page.setViewportSize(viewport);
@@ -56,7 +73,7 @@ for (const { name, locale, viewport, colorSchemes } of VARIANTS) {
 }
 
 test.describe('readme', () => {
-  test.use({ viewport: { width: 390, height: 812 }, deviceScaleFactor: 1.5 });
+  test.use({ viewport: { width: 390, height: 848 }, deviceScaleFactor: 1.5 });
 
   test('strip of five screens', async ({ browser, demoServer, routeParameters, locale }) => {
     const images = [];
