@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { ApiError } from './apiError';
 import { type Database, queryRows } from './database';
 
-const creationKeySchema = z.tuple([instantSchema.transform((instant) => new Date(instant)), idSchema]);
+export const cursorInstantSchema = instantSchema.transform((instant) => new Date(instant));
+export const instantKeySchema = z.tuple([cursorInstantSchema, idSchema]);
 
 export function decodeCursor<Key>(cursor: string | undefined, keySchema: z.ZodType<Key>): Key | undefined {
   if (cursor === undefined) {
@@ -35,7 +36,7 @@ export async function queryPage<Row extends { id: string; createdAt: string }>(
   { cursor, limit }: PageQuery,
   order: 'newest' | 'oldest' = 'newest',
 ): Promise<Page<Row>> {
-  const key = decodeCursor(cursor, creationKeySchema);
+  const key = decodeCursor(cursor, instantKeySchema);
   const comparison = raw(order === 'newest' ? '<' : '>');
   const direction = raw(order === 'newest' ? 'DESC' : 'ASC');
   const rows = await queryRows<Row>(

@@ -3,17 +3,14 @@ import {
   type BookingInput,
   type BookingPeriod,
   type BookingSlots,
-  idSchema,
-  instantSchema,
   type OpenPeriod,
   type Page,
   type PageQuery,
   SLOT_MINUTE_OPTIONS,
 } from '@tandian/contracts';
 import sql, { empty, type Sql } from 'sql-template-tag';
-import { z } from 'zod';
 import { type Database, queryOptionalRow, queryRow, queryRows, toJsonb } from '../../infrastructure/database';
-import { buildPage, decodeCursor, queryPage } from '../../infrastructure/pagination';
+import { buildPage, decodeCursor, instantKeySchema, queryPage } from '../../infrastructure/pagination';
 import { buildMerchantReference } from '../merchants/queries';
 
 interface NewBooking extends Omit<BookingInput, 'slotStart'> {
@@ -34,7 +31,6 @@ interface SlotSelection {
 }
 
 const MAX_SLOT_MINUTES = Math.max(...SLOT_MINUTE_OPTIONS);
-const slotKeySchema = z.tuple([instantSchema.transform((instant) => new Date(instant)), idSchema]);
 
 /** A pending booking past its deadline reads as declined, even before the minute task stores that. */
 function buildColumns(now: Date): Sql {
@@ -118,7 +114,7 @@ async function queryPageBySlot(
   order: 'earliest' | 'latest',
   now: Date,
 ): Promise<Page<Booking>> {
-  const key = decodeCursor(cursor, slotKeySchema);
+  const key = decodeCursor(cursor, instantKeySchema);
   const [comparison, direction] = order === 'earliest' ? [sql`>`, sql`ASC`] : [sql`<`, sql`DESC`];
   const rows = await queryRows<Booking>(
     database,

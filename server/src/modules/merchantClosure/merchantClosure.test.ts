@@ -4,7 +4,7 @@ import { buyDeal, createDeal, createDealOrder } from '../../../testing/deals';
 import { guest, readBody } from '../../../testing/http';
 import { createClaimedMerchant, createMerchant } from '../../../testing/merchants';
 import { fetchOrder, fetchVouchers, postRedemption } from '../../../testing/orders';
-import { createQueueMerchant, joinQueue } from '../../../testing/queues';
+import { createQueueMerchant, joinQueue, postQueueTicket } from '../../../testing/queues';
 import { queryDatabase } from '../../../testing/testServer';
 
 async function closeMerchant(merchant) {
@@ -56,4 +56,23 @@ it('cancels a queue ticket', async () => {
   await closeMerchant(merchant);
 
   expect(await queryDatabase('SELECT status FROM queue_tickets')).toEqual([{ status: 'cancelled' }]);
+});
+
+it('leaves no live ticket from joins that race the closure', async () => {
+  const merchant = await createQueueMerchant();
+  const users = await Promise.all(Array.from({ length: 20 }, () => createUser()));
+
+  await Promise.all([closeMerchant(merchant), ...users.map((user) => postQueueTicket(user, merchant))]);
+
+  expect(await queryDatabase(`SELECT id FROM queue_tickets WHERE status = 'waiting'`)).toEqual([]);
+});
+
+it('leaves no enabled service from switches that race the closure', async () => {
+  const merchant = await createClaimedMerchant();
+  const enableBooking = () =>
+    merchant.owner.patch(`/merchants/${merchant.id}/services`, { service: 'booking', isEnabled: true });
+
+  await Promise.all([closeMerchant(merchant), ...Array.from({ length: 20 }, enableBooking)]);
+
+  expect(await queryDatabase('SELECT status, services FROM merchants')).toEqual([{ status: 'closed', services: [] }]);
 });

@@ -1,6 +1,5 @@
 import {
   idSchema,
-  instantSchema,
   type Page,
   type PageQuery,
   type ProductReviewQuery,
@@ -10,7 +9,7 @@ import {
 import sql, { empty, join, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { type Database, queryRows } from '../../infrastructure/database';
-import { buildPage, decodeCursor, queryPage } from '../../infrastructure/pagination';
+import { buildPage, cursorInstantSchema, decodeCursor, queryPage } from '../../infrastructure/pagination';
 import { buildBlockCondition } from '../accounts/blockQueries';
 import { buildReviewColumns, type ReviewRow } from './queries';
 
@@ -22,7 +21,7 @@ const FILTER_CONDITIONS: Record<ReviewFilter, Sql> = {
   critical: sql`stars <= 2`,
 };
 
-const helpfulKeySchema = z.tuple([z.int32(), instantSchema.transform((instant) => new Date(instant)), idSchema]);
+const helpfulKeySchema = z.tuple([z.int32(), cursorInstantSchema, idSchema]);
 
 /** A block does not hide an anonymous review, because its disappearance would identify the author. */
 function buildVisibilityCondition(viewerId: string | null): Sql {
