@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { test } from './screens/fixtures';
-import { listScreens, ROLES } from './screens/screenCatalog';
+import { listRoles, listScreens } from './screens/screenCatalog';
 
 const EMPTY_SCRIPT = ';';
 
@@ -20,7 +20,7 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 
 test.describe.configure({ mode: 'parallel' });
 
-for (const role of ROLES) {
+for (const role of listRoles()) {
   test(`the ${role} screens have no serious accessibility violation`, async ({ page, visitScreens }) => {
     test.slow();
     await visitScreens(listScreens(role), async (screen) => {

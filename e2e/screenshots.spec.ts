@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { expect, type Page } from '@playwright/test';
 import { test } from './screens/fixtures';
-import { listScreens, ROLES } from './screens/screenCatalog';
+import { listRoles, listScreens } from './screens/screenCatalog';
 import { createScreenVisitor, waitForRender } from './screens/visitScreens';
 import { writeStrip } from './screens/writeStrip';
 
@@ -56,7 +56,7 @@ for (const { name, locale, viewport, colorSchemes } of VARIANTS) {
   test.describe(name, () => {
     test.use({ locale, viewport });
 
-    for (const role of ROLES) {
+    for (const role of listRoles()) {
       test(`${role} screens`, async ({ page, visitScreens }) => {
         await visitScreens(listScreens(role), async (screen) => {
           const height = Math.min(viewport.height + (await measureOverflow(page)), MAX_CAPTURE_HEIGHT);

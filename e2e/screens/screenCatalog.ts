@@ -108,3 +108,8 @@ export function listScreens(role: Role): Screen[] {
     .map((screen) => ({ role: getDefaultRole(screen.path), ...screen }))
     .filter((screen) => screen.role === role && new RegExp(process.env.SCREENS ?? '').test(screen.name));
 }
+
+/** The roles that have a screen among those that `SCREENS` selects. */
+export function listRoles() {
+  return ROLES.filter((role) => listScreens(role).length > 0);
+}

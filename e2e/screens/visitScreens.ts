@@ -101,7 +101,6 @@ export function createScreenVisitor(page: Page, server, parameters: Record<strin
   }
 
   return async function visitScreens(screens: Screen[], inspectScreen: (screen: Screen) => Promise<void>) {
-    test.skip(screens.length === 0, 'SCREENS selects no screen of this role');
     await openApp(page, server, STATIC_PATH, await buildStoredValues(server, screens[0].role, parameters));
     await page.getByRole('heading').first().waitFor();
     for (const screen of screens) {

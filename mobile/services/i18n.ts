@@ -26,3 +26,8 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
   initAsync: false,
 });
+
+// `{{time, midSentence}}` is for a value of `formatDay` or `formatDateTime` inside an English sentence.
+i18n.services.formatter?.add('midSentence', (value: string) =>
+  value.replace(/^(Today|Tomorrow)/, (dayName) => dayName.toLowerCase()),
+);

@@ -45,7 +45,11 @@ export function toMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
+export function listTimeZones(): string[] {
+  return moment.tz.names();
+}
+
 /** Whether `name` is an IANA time zone, in its exact spelling. */
 export function isTimeZone(name: string): boolean {
-  return moment.tz.names().includes(name);
+  return listTimeZones().includes(name);
 }

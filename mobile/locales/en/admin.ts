@@ -37,7 +37,7 @@ export const admin = {
     currency: 'Currency code',
     timeZone: 'Time zone',
     added: 'The city is now in the city picker.',
-    timeZoneHint: 'If yours isn’t listed, enter its full name, such as America/Lima.',
+    timeZoneHint: 'If yours isn’t listed, search for its main city, such as Lima.',
   },
   users: {
     search: 'Phone number or nickname',

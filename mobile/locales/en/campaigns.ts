@@ -12,7 +12,7 @@ export const campaigns = {
     debate: 'Vote for a red packet',
     event: 'Deals and red packets',
   },
-  startsAt: 'Starts {{time}}',
+  startsAt: 'Starts {{time, midSentence}}',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
   timeLeft: '{{duration}} left',

@@ -7,5 +7,5 @@ export const checkout = {
   pay: 'Pay',
   payAmount: 'Pay {{amount}}',
   nonRefundable: 'The cancellation deadline has passed, so this can’t be refunded.',
-  cancellableUntil: 'Free cancellation until {{time}}',
+  cancellableUntil: 'Free cancellation until {{time, midSentence}}',
 };

@@ -41,6 +41,6 @@ export const deals = {
     timeLimited: 'Time-limited sale',
     timeLimitedHint: 'Tandian can feature it in an event.',
   },
-  saleStarts: 'Sale starts {{time}}',
-  saleEnds: 'Sale ends {{time}}',
+  saleStarts: 'Sale starts {{time, midSentence}}',
+  saleEnds: 'Sale ends {{time, midSentence}}',
 };

@@ -1,6 +1,6 @@
 export const redPackets = {
   name: 'Red packet',
-  terms: 'On orders of {{minSpend}} or more · until {{date}}',
+  terms: 'On orders of {{minSpend}} or more · until {{date, midSentence}}',
   choose: 'Choose a red packet',
   bestApplied: 'Best applied',
   notUsed: 'Not used',

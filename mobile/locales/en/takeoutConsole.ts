@@ -13,7 +13,7 @@ export const takeoutConsole = {
   },
   emptyMessage: 'Paid orders arrive under New. Once you accept one, it moves to In progress.',
   timeLeft: '{{time}} to accept',
-  acceptBy: 'Accept by {{time}}',
+  acceptBy: 'Accept by {{time, midSentence}}',
   call: 'Call {{name}}',
   reject: 'Reject',
   rejectTitle: 'Reject this order?',

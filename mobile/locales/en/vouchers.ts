@@ -26,5 +26,5 @@ export const vouchers = {
   },
   refundTitle: 'Refund this voucher?',
   refundMessage: 'It stops working at once, and the money goes back the way you paid.',
-  refundableUntil: 'Refundable until {{time}}',
+  refundableUntil: 'Refundable until {{time, midSentence}}',
 };

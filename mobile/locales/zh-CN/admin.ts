@@ -38,7 +38,7 @@ export const admin: Translations['admin'] = {
     currency: '货币代码',
     timeZone: '时区',
     added: '城市已添加。',
-    timeZoneHint: '如果列表中没有，请输入完整的时区名称，例如 America/Lima。',
+    timeZoneHint: '如果列表中没有，请搜索该时区主要城市的英文名，例如 Lima。',
   },
   users: {
     search: '手机号或昵称',

@@ -1,6 +1,7 @@
 import { formatDate, type WatchVoucher } from '@tandian/contracts';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
+import { useDateLocalizer } from '@/components/order/useDateLocalizer';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/app/useLocale';
 import { getServerTime } from '@/http/serverClock';
@@ -14,6 +15,7 @@ import { StatusLine } from '../ui/StatusLine';
 function VoucherCard({ voucher, onPress }: { voucher: WatchVoucher; onPress: () => void }) {
   const { t } = useTranslation();
   const { getMerchantName } = useWatchFormatters();
+  const localizeDates = useDateLocalizer();
   const { title, subtitle, merchant, unitIndex, unitCount } = voucher;
   const date = formatDate(voucher.validTo, useLocale(), getServerTime());
   return (
@@ -26,7 +28,7 @@ function VoucherCard({ voucher, onPress }: { voucher: WatchVoucher; onPress: () 
       </Text>
       {subtitle ? (
         <Text variant="micro" weight="regular">
-          {subtitle}
+          {localizeDates(subtitle)}
         </Text>
       ) : null}
       <Text variant="micro" tone="foreground-muted">

@@ -1,4 +1,4 @@
-import { isTimeZone } from '@tandian/contracts';
+import { listTimeZones } from '@tandian/contracts';
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,22 +11,24 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useCities } from '@/hooks/cities/useCities';
 
+const MAX_RESULT_COUNT = 20;
+
 interface TimeZoneListProps {
   label: string;
   value: string;
   onSelect: (timeZone: string) => void;
 }
 
-/** Lists the zones of the existing cities, and any other zone whose full name is entered. */
+/** Lists the zones of the existing cities. A search covers every zone. */
 function TimeZoneList({ label, value, onSelect }: TimeZoneListProps) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const cities = useCities().data?.items ?? [];
-  const timeZones = isTimeZone(searchText)
-    ? [searchText]
-    : [...new Set(cities.map((city) => city.timeZone))]
+  const timeZones = searchText
+    ? listTimeZones()
         .filter((timeZone) => timeZone.toLowerCase().includes(searchText.toLowerCase()))
-        .sort();
+        .slice(0, MAX_RESULT_COUNT)
+    : [...new Set(cities.map((city) => city.timeZone))].sort();
   return (
     <>
       <SearchInput label={label} onChangeText={(text) => setSearchText(text.trim().replaceAll(' ', '_'))} />
