@@ -1,15 +1,15 @@
-import type { Endpoint } from './endpoint';
 import { accountDataEndpoints } from './accountData';
 import { accountEndpoints } from './accounts';
 import { addressEndpoints } from './addresses';
-import { adminOrderEndpoints } from './adminOrders';
 import { administrationEndpoints } from './administration';
+import { adminOrderEndpoints } from './adminOrders';
 import { blockEndpoints } from './blocks';
 import { bookingEndpoints } from './bookings';
 import { campaignEndpoints } from './campaigns';
 import { cityEndpoints } from './cities';
 import { claimEndpoints } from './claims';
 import { dealEndpoints } from './deals';
+import type { Endpoint } from './endpoint';
 import { filmEndpoints } from './films';
 import { guideEndpoints } from './guides';
 import { hotelEndpoints } from './hotels';
